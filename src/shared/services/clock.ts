@@ -1,0 +1,4 @@
+export interface Clock {
+  /** Returns epoch milliseconds. */
+  getTimeMs(): number;
+}

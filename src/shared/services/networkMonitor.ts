@@ -1,0 +1,5 @@
+export interface NetworkMonitor {
+  isOnline(): Promise<boolean>;
+  /** Returns the unsubscribe function. */
+  subscribeToChanges(listener: (isOnline: boolean) => void): () => void;
+}

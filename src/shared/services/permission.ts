@@ -1,0 +1,1 @@
+export type PermissionStatus = 'denied' | 'granted' | 'undetermined';
