@@ -20,6 +20,7 @@ export default defineConfig({
   },
   test: {
     include: ['{src,dev,plugins,modules}/**/*.test.ts'],
+    setupFiles: ['dev/testing/vitestSetup.ts'],
     env: { TZ: 'America/New_York' },
     testTimeout: 120_000,
     hookTimeout: 120_000,

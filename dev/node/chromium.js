@@ -1,0 +1,51 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const MACOS_CHROME_PATH = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
+
+function findChromiumPath() {
+  const candidatePaths = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? [...candidatePaths, MACOS_CHROME_PATH].find(existsSync);
+  if (executablePath === undefined) {
+    throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(', ')}, and CHROMIUM_PATH is unset`);
+  }
+  return executablePath;
+}
+
+function getLaunchOptions() {
+  return {
+    executablePath: findChromiumPath(),
+    args: [
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-gpu',
+      '--disable-quic',
+      '--disable-sync',
+    ],
+  };
+}
+
+/**
+ * Prints `html` on US Letter pages, with scripts and network access disabled.
+ * @param {string} html
+ * @returns {Promise<Uint8Array>}
+ */
+async function printHtmlToPdf(html) {
+  // Loaded on demand: the import takes about 300 ms, and most callers of this module never print.
+  const { chromium } = require('playwright-core');
+  const browser = await chromium.launch(getLaunchOptions());
+  try {
+    const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+    await page.route('**/*', (route) => route.abort());
+    await page.setContent(html);
+    return await page.pdf({ format: 'Letter', printBackground: true });
+  } finally {
+    await browser.close();
+  }
+}
+
+module.exports = { getLaunchOptions, printHtmlToPdf };

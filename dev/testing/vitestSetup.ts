@@ -1,0 +1,5 @@
+import { afterAll } from 'vitest';
+
+import { deleteTemporaryDirectories } from '@dev/node/temporaryDirectory';
+
+afterAll(deleteTemporaryDirectories);
