@@ -1,4 +1,3 @@
-import type { DocumentReader } from '@/shared/services/documentReader';
 import type { AppDirectory } from '@/shared/services/fileStore';
 import type { Services } from '@/shared/services/services';
 import { createFakeBackgroundScheduler } from '@dev/fakes/fakeBackgroundScheduler';
@@ -22,6 +21,8 @@ import { createNodeDirectory, createNodeFileStore } from '@dev/node/nodeFileStor
 import { createNodePdfPrinter } from '@dev/node/nodePdfPrinter';
 import { createTemporaryDirectory } from '@dev/node/temporaryDirectory';
 
+import { createTestDocumentReader } from './testDocumentReader';
+
 export interface TestServiceOverrides extends Partial<Services> {
   /** The storage of the sync fake. Pass one `createRemoteDirectory()` to each device that shares it. */
   remoteDirectory?: AppDirectory;
@@ -33,20 +34,12 @@ export function createRemoteDirectory(): AppDirectory {
   return createNodeDirectory(createTemporaryDirectory());
 }
 
-const rejectRead = () => Promise.reject(new Error('overrides.documentReader is undefined'));
-const missingDocumentReader: DocumentReader = {
-  getPageCount: rejectRead,
-  readPageLines: rejectRead,
-  renderPage: rejectRead,
-  renderPhoto: rejectRead,
-  recognizeText: rejectRead,
-};
-
 async function createDefaultServices(overrides: TestServiceOverrides) {
+  const rootDirectory = createTemporaryDirectory();
   const baseServices = {
     clock: createFakeClock(),
     cryptography: nodeCryptography,
-    fileStore: createNodeFileStore(createTemporaryDirectory()),
+    fileStore: createNodeFileStore(rootDirectory),
     networkMonitor: createFakeNetworkMonitor(),
   };
   const dependencies = { ...baseServices, ...overrides };
@@ -57,7 +50,7 @@ async function createDefaultServices(overrides: TestServiceOverrides) {
     billing: createFakeBilling(dependencies),
     clipboard: createFakeClipboard(),
     database: await createNodeDatabase(),
-    documentReader: missingDocumentReader,
+    documentReader: createTestDocumentReader(rootDirectory),
     filePicker: createFakeFilePicker(),
     launchIntentSource: createFakeLaunchIntentSource(),
     linkOpener: createFakeLinkOpener(),

@@ -1,5 +1,8 @@
-import { afterAll } from 'vitest';
+import { afterAll, afterEach } from 'vitest';
 
 import { deleteTemporaryDirectories } from '@dev/node/temporaryDirectory';
 
+import { closeDocumentReaders } from './testDocumentReader';
+
+afterEach(closeDocumentReaders);
 afterAll(deleteTemporaryDirectories);
