@@ -1,0 +1,38 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { CONTENT_TONE_ROLES, type ContentTone } from '../theme/tones';
+import type { TextVariant } from '../theme/typography';
+
+// Headings start large, so they scale less than body text and their words still fit a 320 pt line.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.3,
+  headline: 1.5,
+  section: 1.75,
+};
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: ContentTone;
+  align?: 'center' | 'left' | 'right';
+}
+
+export function Text({ align, style, tone = 'primary', variant = 'body', ...props }: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      {...props}
+      style={[styles.text(variant, tone, align), style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  text: (variant: TextVariant, tone: ContentTone, textAlign: TextProps['align']) => ({
+    ...theme.typography[variant],
+    color: theme.colors[CONTENT_TONE_ROLES[tone]],
+    fontVariant: ['tabular-nums'],
+    textAlign,
+  }),
+}));

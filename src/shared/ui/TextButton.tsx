@@ -1,0 +1,70 @@
+import { Pressable } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { ContentTone } from '../theme/tones';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { DISABLED_OPACITY, MIN_TOUCH_TARGET, PRESSED_OPACITY } from './touchTarget';
+import { type PressHandler, useExclusivePress } from './useExclusivePress';
+
+const MAX_FONT_SCALE = 1.4;
+
+interface TextButtonProps {
+  label: string;
+  onPress: PressHandler;
+  tone?: ContentTone;
+  trailingIcon?: IconName;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+/** A compact text action for a header, a section title, a banner or a toast. */
+export function TextButton({
+  accessibilityLabel,
+  isDisabled = false,
+  label,
+  onPress,
+  tone = 'accent',
+  trailingIcon,
+}: TextButtonProps) {
+  const { handlePress, isPending } = useExclusivePress(onPress);
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel ?? label}
+      disabled={isDisabled || isPending}
+      onPress={handlePress}
+      style={({ pressed }) => [
+        styles.button,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
+    >
+      <Text
+        variant="bodyStrong"
+        tone={tone}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} />}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: theme.spacing.xs,
+    maxWidth: '100%',
+    minWidth: MIN_TOUCH_TARGET,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: theme.spacing.sm,
+  },
+  label: { flexShrink: 1 },
+  pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: DISABLED_OPACITY },
+}));

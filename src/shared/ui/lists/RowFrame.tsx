@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { DISABLED_OPACITY } from '../touchTarget';
+
+interface RowFrameProps {
+  children: ReactNode;
+  onPress?: () => void;
+  role?: 'button' | 'checkbox' | 'link' | 'radio';
+  isChecked?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+/** The padding and pressed state of a row, for content that `ListRow` cannot express. */
+export function RowFrame({
+  accessibilityLabel,
+  children,
+  isChecked,
+  isDisabled = false,
+  onPress,
+  role = 'button',
+}: RowFrameProps) {
+  if (!onPress) {
+    return <View style={styles.row}>{children}</View>;
+  }
+  return (
+    <Pressable
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.row,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.md,
+    minHeight: 56,
+    paddingHorizontal: theme.spacing.lg,
+    paddingVertical: theme.spacing.md,
+  },
+  pressed: { backgroundColor: theme.colors.inset },
+  disabled: { opacity: DISABLED_OPACITY },
+}));

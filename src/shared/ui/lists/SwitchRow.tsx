@@ -1,0 +1,36 @@
+import { Switch } from 'react-native';
+import { useUnistyles } from 'react-native-unistyles';
+
+import { RowContent, type RowContentProps } from './RowContent';
+import { RowFrame } from './RowFrame';
+
+interface SwitchRowProps extends RowContentProps {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function SwitchRow({
+  accessibilityLabel,
+  isDisabled,
+  isOn,
+  onChange,
+  ...contentProps
+}: SwitchRowProps) {
+  const { colors } = useUnistyles().theme;
+  return (
+    <RowFrame>
+      <RowContent {...contentProps} />
+      <Switch
+        aria-label={accessibilityLabel ?? contentProps.title}
+        value={isOn}
+        onValueChange={onChange}
+        disabled={isDisabled}
+        hitSlop={12}
+        thumbColor={colors.paper}
+        trackColor={{ false: colors.outline, true: colors.accent }}
+      />
+    </RowFrame>
+  );
+}

@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useStore } from 'zustand';
+
+import { Text } from '../Text';
+import { TextButton } from '../TextButton';
+import { runToastAction, toastStore } from './toastStore';
+
+export function ToastView() {
+  const toast = useStore(toastStore, (state) => state.toast);
+  if (toast === null) {
+    return null;
+  }
+  return (
+    <View role="status" style={styles.toast}>
+      <Text variant="callout" tone="onToast" style={styles.message}>
+        {toast.message}
+      </Text>
+      {toast.action && (
+        <TextButton
+          label={toast.action.label}
+          tone="toastAction"
+          onPress={() => runToastAction(toast)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 52,
+    marginHorizontal: theme.spacing.lg,
+    marginBottom: theme.spacing.md,
+    paddingHorizontal: theme.spacing.sm,
+    borderRadius: theme.radii.field,
+    backgroundColor: theme.colors.toast,
+    boxShadow: theme.floatingShadow,
+  },
+  message: { flex: 1, paddingHorizontal: theme.spacing.sm, paddingVertical: theme.spacing.md },
+}));
