@@ -8,7 +8,7 @@ export interface DateRange {
   endDate: CalendarDate;
 }
 
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 /** `month` is 1-based. */
