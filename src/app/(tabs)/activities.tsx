@@ -1,0 +1,5 @@
+import { Text } from 'react-native';
+
+export default function ActivitiesRoute() {
+  return <Text role="heading">Activities</Text>;
+}
