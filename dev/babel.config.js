@@ -1,0 +1,7 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  plugins: [
+    ['inline-import', { extensions: ['.sql'] }],
+    ['react-native-unistyles/plugin', { root: '../src' }],
+  ],
+};

@@ -1,0 +1,81 @@
+import { clear as clearIndexedDb } from 'idb-keyval';
+
+import { runBackgroundWork } from '@/runtime';
+import { applyScenario } from '@dev/launch/applyScenario';
+import type { DevEnvironment } from '@dev/launch/devEnvironment';
+import { type LaunchOptions, launchOptionsSchema } from '@dev/launch/launchOptions';
+import { persistStores } from '@dev/launch/persistStores';
+
+import { openBrowserDatabase } from './browserDatabase';
+import { BrowserDevMenu } from './BrowserDevMenu';
+import { ConfirmationHost } from './controls/ConfirmationHost';
+import { type BrowserServices, createBrowserServices } from './createBrowserServices';
+import { simulateTextSize } from './simulateTextSize';
+
+/** Removes the options from the URL, so that a reload does not apply them again. */
+function takeLaunchOptions(): LaunchOptions {
+  const url = new URL(location.href);
+  const options = launchOptionsSchema.parse(Object.fromEntries(url.searchParams));
+  Object.keys(options).forEach((name) => url.searchParams.delete(name));
+  history.replaceState(null, '', url);
+  return options;
+}
+
+function configureFakes(services: BrowserServices, options: LaunchOptions) {
+  const { billing, camera, fontScale, notifications, offline, today } = options;
+  if (today !== undefined) {
+    services.clock.setDate(today);
+  }
+  if (fontScale !== undefined) {
+    services.textSize.setFontScale(fontScale);
+  }
+  if (offline !== undefined) {
+    services.networkMonitor.setOnline(!offline);
+  }
+  if (camera !== undefined) {
+    services.cameraPermission.setStatus(camera);
+  }
+  if (notifications !== undefined) {
+    services.notifier.permission.setStatus(notifications);
+  }
+  if (billing !== undefined) {
+    services.billing.setOutcome(billing);
+  }
+}
+
+export async function startBrowserEnvironment(): Promise<DevEnvironment> {
+  const options = takeLaunchOptions();
+  if (options.scenario !== undefined) {
+    localStorage.clear();
+    await clearIndexedDb();
+  }
+
+  const { database, saveSnapshot } = await openBrowserDatabase();
+  const services = createBrowserServices(database);
+  await persistStores({
+    billing: services.billing.store,
+    cameraPermission: services.cameraPermission.store,
+    clock: services.clock.store,
+    network: services.networkMonitor.store,
+    notificationPermission: services.notifier.permission.store,
+    sync: services.syncStore.store,
+    textSize: services.textSize.store,
+  });
+  configureFakes(services, options);
+  simulateTextSize(services.textSize);
+  services.backgroundScheduler.defineTask(() => runBackgroundWork(services));
+
+  await applyScenario(services, location.origin, options);
+  // The statements of the large scenario exceed the localStorage quota of the journal.
+  await saveSnapshot();
+
+  return {
+    services,
+    overlay: (
+      <>
+        {options.devMenu !== 'hidden' && <BrowserDevMenu services={services} />}
+        <ConfirmationHost />
+      </>
+    ),
+  };
+}

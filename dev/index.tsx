@@ -1,0 +1,35 @@
+import '@expo/metro-runtime';
+
+import '@/unistyles';
+
+import { registerRootComponent } from 'expo';
+import { Suspense, use } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '@/App';
+
+import type { DevEnvironment } from './launch/devEnvironment';
+
+const startEnvironment: () => Promise<DevEnvironment> =
+  Platform.OS === 'web'
+    ? require('./browser/startBrowserEnvironment').startBrowserEnvironment
+    : require('./phone/startPhoneEnvironment').startPhoneEnvironment;
+
+const environmentPromise = startEnvironment();
+
+function DevApp() {
+  const { overlay, services } = use(environmentPromise);
+
+  return (
+    <>
+      <App services={services} />
+      {overlay}
+    </>
+  );
+}
+
+registerRootComponent(() => (
+  <Suspense>
+    <DevApp />
+  </Suspense>
+));

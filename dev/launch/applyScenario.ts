@@ -1,0 +1,24 @@
+import { initializeRuntime } from '@/runtime';
+import type { Services } from '@/shared/services/services';
+import type { FakeBilling } from '@dev/fakes/fakeBilling';
+import { loadScenario } from '@dev/sampleData/loadScenario';
+
+import type { LaunchOptions } from './launchOptions';
+import { readSampleCertificate } from './readSampleCertificate';
+
+/** Sets the tier and fills the database, which must be empty when `scenario` is set. */
+export async function applyScenario(
+  services: Services & { billing: FakeBilling },
+  origin: string,
+  { scenario, tier }: LaunchOptions,
+): Promise<void> {
+  const hasSampleData = scenario === 'sample' || scenario === 'large';
+  if (tier !== undefined || hasSampleData) {
+    services.billing.setEntitlement(tier === 'free' ? null : { kind: 'lifetime', expiresAt: null });
+  }
+  if (hasSampleData) {
+    await loadScenario(await initializeRuntime(services), scenario, (fileName) =>
+      readSampleCertificate(services, origin, fileName),
+    );
+  }
+}

@@ -1,0 +1,52 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Perennial</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html {
+        height: 100%;
+        color-scheme: light dark;
+        background: light-dark(#e6e2d6, #050706);
+      }
+      body {
+        height: 100%;
+        margin: 0;
+        overflow: clip;
+        background: light-dark(#f7f2e7, #111614);
+        -webkit-font-smoothing: antialiased;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      #root {
+        display: flex;
+        height: 100%;
+      }
+      @media (min-width: 500px) {
+        html {
+          display: grid;
+          place-items: center;
+          overflow: hidden;
+        }
+        body {
+          width: 390px;
+          height: min(844px, 100vh - 24px);
+          border-radius: 28px;
+          box-shadow: 0 12px 48px rgb(0 0 0 / 25%);
+          /* Makes the body the containing block of modals, which have a fixed position. */
+          contain: strict;
+        }
+      }
+      [data-scaled-text] {
+        font-size: var(--scaled-font-size) !important;
+        line-height: var(--scaled-line-height) !important;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
