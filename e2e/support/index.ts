@@ -1,0 +1,4 @@
+export * from './app';
+export * from './captureScreen';
+export * from './devMenu';
+export * from './test';
