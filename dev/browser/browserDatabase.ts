@@ -1,12 +1,11 @@
 import { get, set } from 'idb-keyval';
 import debounce from 'lodash.debounce';
 import type { InitSqlJsStatic, SqlValue } from 'sql.js';
+// The package's default entry imports node:fs, which fails the phone bundles of the dev entry.
+const initSqlJs: InitSqlJsStatic = require('sql.js/dist/sql-wasm-browser.js');
 
 import type { Database } from '@/shared/services/database';
 import { createSqlJsDatabase, exportDatabase } from '@dev/database/createSqlJsDatabase';
-
-// The package's default entry imports node:fs, which fails the phone bundles of the dev entry.
-const initSqlJs: InitSqlJsStatic = require('sql.js/dist/sql-wasm-browser.js');
 
 const SNAPSHOT_KEY = 'database';
 const JOURNAL_KEY = 'dev:databaseJournal';
