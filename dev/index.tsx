@@ -4,18 +4,12 @@ import '@/unistyles';
 
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
-import { Platform } from 'react-native';
 
 import { App } from '@/App';
 
-import type { DevEnvironment } from './launch/devEnvironment';
+import { startBrowserEnvironment } from './browser/startBrowserEnvironment';
 
-const startEnvironment: () => Promise<DevEnvironment> =
-  Platform.OS === 'web'
-    ? require('./browser/startBrowserEnvironment').startBrowserEnvironment
-    : require('./phone/startPhoneEnvironment').startPhoneEnvironment;
-
-const environmentPromise = startEnvironment();
+const environmentPromise = startBrowserEnvironment();
 
 function DevApp() {
   const { overlay, services } = use(environmentPromise);

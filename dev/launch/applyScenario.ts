@@ -13,12 +13,16 @@ export async function applyScenario(
   { scenario, tier }: LaunchOptions,
 ): Promise<void> {
   const hasSampleData = scenario === 'sample' || scenario === 'large';
-  if (tier !== undefined || hasSampleData) {
-    services.billing.setEntitlement(tier === 'free' ? null : { kind: 'lifetime', expiresAt: null });
+  if (tier === 'pro' || hasSampleData) {
+    services.billing.setEntitlement({ kind: 'lifetime', expiresAt: null });
   }
   if (hasSampleData) {
     await loadScenario(await initializeRuntime(services), scenario, (fileName) =>
       readSampleCertificate(services, origin, fileName),
     );
+  }
+  // Last, because the sample records exceed the free limits.
+  if (tier === 'free') {
+    services.billing.expireEntitlement();
   }
 }

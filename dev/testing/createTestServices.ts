@@ -72,6 +72,6 @@ async function createDefaultServices(overrides: TestServiceOverrides) {
 /** Returns the services of one device: an unmigrated database, at noon on 2027-01-10 local time. */
 export async function createTestServices<Overrides extends TestServiceOverrides = object>(
   overrides?: Overrides,
-): Promise<Omit<TestServices, keyof Overrides> & Overrides> {
+): Promise<NoInfer<Omit<TestServices, keyof Overrides> & Overrides>> {
   return Object.assign(await createDefaultServices(overrides ?? {}), overrides);
 }
