@@ -1,0 +1,12 @@
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+
+import type { Cryptography } from '@/shared/services/cryptography';
+
+export const deviceCryptography: Cryptography = {
+  createUuid: randomUUID,
+  async computeSha256(bytes) {
+    // Hermes has no SharedArrayBuffer, which is all that the narrower type excludes.
+    const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
+    return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  },
+};

@@ -1,0 +1,30 @@
+import { Alert } from 'react-native';
+
+import type { ConfirmationRequest, NativeControls } from '@/shared/services/nativeControls';
+
+import { NativeTabNavigator } from './NativeTabNavigator';
+import { SystemDatePicker } from './SystemDatePicker';
+
+function requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
+  return new Promise((resolve) => {
+    Alert.alert(
+      request.title,
+      request.message,
+      [
+        { text: request.cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+        {
+          text: request.confirmLabel,
+          style: request.isDestructive ? 'destructive' : 'default',
+          onPress: () => resolve(true),
+        },
+      ],
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}
+
+export const deviceNativeControls: NativeControls = {
+  TabNavigator: NativeTabNavigator,
+  DatePicker: SystemDatePicker,
+  requestConfirmation,
+};

@@ -1,0 +1,9 @@
+import { printToFileAsync } from 'expo-print';
+
+import type { PdfPrinter } from '@/shared/services/pdfPrinter';
+
+const US_LETTER_POINTS = { width: 612, height: 792 };
+
+export const devicePdfPrinter: PdfPrinter = {
+  printHtml: async (html) => (await printToFileAsync({ html, ...US_LETTER_POINTS })).uri,
+};
