@@ -2,6 +2,9 @@ import '@expo/metro-runtime';
 
 import '@/unistyles';
 
+// Precedes the import of Expo Router, which reads the URL when its module is evaluated.
+import './launch/urlLaunchOptions';
+
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
 

@@ -3,23 +3,15 @@ import { clear as clearIndexedDb } from 'idb-keyval';
 import { runBackgroundWork } from '@/runtime';
 import { applyScenario } from '@dev/launch/applyScenario';
 import type { DevEnvironment } from '@dev/launch/devEnvironment';
-import { type LaunchOptions, launchOptionsSchema } from '@dev/launch/launchOptions';
+import type { LaunchOptions } from '@dev/launch/launchOptions';
 import { persistStores } from '@dev/launch/persistStores';
+import { urlLaunchOptions } from '@dev/launch/urlLaunchOptions';
 
 import { openBrowserDatabase } from './browserDatabase';
 import { BrowserDevMenu } from './BrowserDevMenu';
 import { ConfirmationHost } from './controls/ConfirmationHost';
 import { type BrowserServices, createBrowserServices } from './createBrowserServices';
 import { simulateTextSize } from './simulateTextSize';
-
-/** Removes the options from the URL, so that a reload does not apply them again. */
-function takeLaunchOptions(): LaunchOptions {
-  const url = new URL(location.href);
-  const options = launchOptionsSchema.parse(Object.fromEntries(url.searchParams));
-  Object.keys(options).forEach((name) => url.searchParams.delete(name));
-  history.replaceState(null, '', url);
-  return options;
-}
 
 function configureFakes(services: BrowserServices, options: LaunchOptions) {
   const { billing, camera, fontScale, notifications, offline, today } = options;
@@ -44,7 +36,7 @@ function configureFakes(services: BrowserServices, options: LaunchOptions) {
 }
 
 export async function startBrowserEnvironment(): Promise<DevEnvironment> {
-  const options = takeLaunchOptions();
+  const options = urlLaunchOptions;
   if (options.scenario !== undefined) {
     localStorage.clear();
     await clearIndexedDb();
