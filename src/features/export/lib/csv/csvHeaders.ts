@@ -1,0 +1,43 @@
+/** In column order. */
+export const ACTIVITY_CSV_HEADERS = {
+  activityId: 'Activity ID',
+  title: 'Title',
+  provider: 'Provider',
+  hours: 'Hours',
+  completedOn: 'Date completed',
+  category: 'Category',
+  categorySplit: 'Category split',
+  notes: 'Notes',
+  certificateFileName: 'Certificate file',
+  credentialId: 'License ID',
+  credentialName: 'License name',
+  licenseNumber: 'License number',
+  creditedHours: 'Hours credited',
+  cycleStart: 'Cycle start',
+  cycleEnd: 'Cycle end',
+  isCounted: 'Counts in cycle',
+} as const;
+
+/** In column order. */
+export const CREDENTIAL_CSV_HEADERS = {
+  credentialId: 'License ID',
+  credentialName: 'License name',
+  licenseNumber: 'License number',
+  board: 'Board',
+  region: 'State or region',
+  issueDate: 'Issue date',
+  cycleStart: 'Cycle start',
+  cycleEnd: 'Cycle end',
+  requiredHours: 'Hours required',
+  categoryMinimums: 'Category minimums',
+  annualMinimumHours: 'Yearly minimum',
+  carriedInHours: 'Hours carried in',
+  earnedHours: 'Hours earned',
+  categoryHours: 'Hours by category',
+  deficitHours: 'Hours short',
+  result: 'Result',
+  verifyResult: 'Registry check',
+  verifiedOn: 'Registry check date',
+  verifyUrl: 'Registry page',
+  isArchived: 'Archived',
+} as const;

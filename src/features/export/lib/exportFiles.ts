@@ -1,0 +1,44 @@
+import { collapseWhitespace } from '@/shared/lib/normalizeText';
+import type { Services } from '@/shared/services/services';
+import type { SharedFile } from '@/shared/services/shareSheet';
+
+import type { ExportContent } from './exportContent';
+
+const EXPORT_DIRECTORY = 'exports';
+/** File systems allow 255 bytes, and a code point takes up to 4. */
+const MAX_NAME_CODE_POINT_COUNT = 48;
+const UNSAFE_NAME_CHARACTERS = /[^\p{L}\p{M}\p{N}()&-]/gu;
+
+const FILE_FORMATS = {
+  transcript: { title: 'CE transcript', extension: 'pdf', mimeType: 'application/pdf' },
+  activitiesCsv: { title: 'CE activities', extension: 'csv', mimeType: 'text/csv' },
+  credentialsCsv: { title: 'Licenses', extension: 'csv', mimeType: 'text/csv' },
+};
+
+export type ExportFormat = keyof typeof FILE_FORMATS;
+
+/** "CE transcript Florida RN 2027-01-10.pdf"; without the name for several credentials. */
+function createFileName(format: ExportFormat, { credentials, today }: ExportContent): string {
+  const { title, extension } = FILE_FORMATS[format];
+  const name = credentials.length === 1 ? (credentials[0]?.credential.name ?? '') : '';
+  const safeName = [...name.replace(UNSAFE_NAME_CHARACTERS, ' ')]
+    .slice(0, MAX_NAME_CODE_POINT_COUNT)
+    .join('');
+  return collapseWhitespace(`${title} ${safeName} ${today}.${extension}`);
+}
+
+export async function writeExportFile(
+  { cryptography, fileStore }: Pick<Services, 'cryptography' | 'fileStore'>,
+  format: ExportFormat,
+  content: ExportContent,
+  bytes: Uint8Array,
+): Promise<SharedFile> {
+  // Its own directory: a mail draft can still refer to an earlier export with the same name.
+  const path = `${EXPORT_DIRECTORY}/${cryptography.createUuid()}/${createFileName(format, content)}`;
+  await fileStore.cache.writeFile(path, bytes);
+  return { uri: await fileStore.cache.getUri(path), mimeType: FILE_FORMATS[format].mimeType };
+}
+
+export function deleteExportFiles({ fileStore }: Pick<Services, 'fileStore'>): Promise<void> {
+  return fileStore.cache.deleteDirectory(EXPORT_DIRECTORY);
+}
