@@ -48,5 +48,12 @@
   </head>
   <body>
     <div id="root"></div>
+    <script>
+      // react-native-web reads the window dimensions from visualViewport.
+      Object.defineProperties(visualViewport, {
+        width: { get: () => document.body.clientWidth },
+        height: { get: () => document.body.clientHeight },
+      });
+    </script>
   </body>
 </html>

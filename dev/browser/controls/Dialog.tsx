@@ -53,7 +53,7 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create(({ colors, radii, spacing, typography }) => ({
-  scrim: { flex: 1, justifyContent: 'center', padding: spacing.xl, backgroundColor: colors.scrim },
+  scrim: { flex: 1, justifyContent: 'center', padding: spacing.md, backgroundColor: colors.scrim },
   card: { maxHeight: '100%', borderRadius: radii.sheet, backgroundColor: colors.card },
   content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.sm },
   title: { ...typography.section, color: colors.text },

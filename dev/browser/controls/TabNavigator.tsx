@@ -55,9 +55,11 @@ function TabBar({ navigation, state, tabs }: BottomTabBarProps & TabNavigatorPro
 }
 
 export function TabNavigator({ tabs }: TabNavigatorProps) {
+  const { colors } = useUnistyles().theme;
+
   return (
     <Tabs
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
       tabBar={(props) => <TabBar {...props} tabs={tabs} />}
     >
       {tabs.map(({ label, name }) => (
