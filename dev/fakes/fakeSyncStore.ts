@@ -1,18 +1,17 @@
-import { strFromU8, strToU8 } from 'fflate';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { type CloudDirectory, createSyncStore } from '@/device/syncStoreAdapter';
 import type { AppDirectory } from '@/shared/services/fileStore';
 import type { Services } from '@/shared/services/services';
-import { type SyncStore, SyncStoreError, type SyncStoreStatus } from '@/shared/services/syncStore';
+import type { SyncStore } from '@/shared/services/syncStore';
 
-const SNAPSHOT_DIRECTORY = 'sync/snapshots';
-const CERTIFICATE_DIRECTORY = 'sync/certificates';
+export const SYNC_DIRECTORY = 'sync';
 
 interface FakeSyncStoreOptions extends Pick<Services, 'fileStore' | 'networkMonitor'> {
   /** The cloud storage. Devices that sync with each other share it. */
   remoteDirectory: AppDirectory;
-  /** Names the snapshot file that this device writes. */
-  deviceId: string;
+  /** Unused: file names derive from their content. */
+  deviceId?: string;
 }
 
 export interface FakeSyncStore extends SyncStore {
@@ -21,59 +20,33 @@ export interface FakeSyncStore extends SyncStore {
 }
 
 export function createFakeSyncStore({
-  deviceId,
   fileStore,
   networkMonitor,
   remoteDirectory,
 }: FakeSyncStoreOptions): FakeSyncStore {
   const store = createStore(() => ({ isRefusing: false }));
+  const getPath = (name: string) => `${SYNC_DIRECTORY}/${name}`;
 
-  async function getStatus(): Promise<SyncStoreStatus> {
-    if (!(await networkMonitor.isOnline())) {
-      return 'unreachable';
-    }
-    return store.getState().isRefusing ? 'refused' : 'available';
-  }
-
-  async function assertAvailable() {
-    const status = await getStatus();
-    if (status !== 'available') {
-      throw new SyncStoreError(status, `Sync storage status is "${status}"`);
-    }
-  }
-
-  const readRemoteFile = async (path: string) =>
-    fileStore.readBytes(await remoteDirectory.getUri(path));
+  const directory: CloudDirectory = {
+    kind: 'icloud',
+    requestAccess: async () => true,
+    hasAccess: async () => !store.getState().isRefusing,
+    async listFileNames() {
+      const paths = await remoteDirectory.listFiles(SYNC_DIRECTORY);
+      return paths.map((path) => path.slice(getPath('').length));
+    },
+    readFile: async (name) =>
+      (await remoteDirectory.hasFile(getPath(name)))
+        ? fileStore.readBytes(await remoteDirectory.getUri(getPath(name)))
+        : null,
+    writeFile: (name, bytes) => remoteDirectory.writeFile(getPath(name), bytes),
+    deleteFile: (name) => remoteDirectory.deleteFile(getPath(name)),
+    deleteAllFiles: () => remoteDirectory.deleteDirectory(SYNC_DIRECTORY),
+  };
 
   return {
+    ...createSyncStore(directory, networkMonitor),
     store,
     setRefusing: (isRefusing) => store.setState({ isRefusing }),
-    getStatus,
-    async pushSnapshot(text) {
-      await assertAvailable();
-      await remoteDirectory.writeFile(`${SNAPSHOT_DIRECTORY}/${deviceId}.json`, strToU8(text));
-    },
-    async pullSnapshots() {
-      await assertAvailable();
-      const paths = await remoteDirectory.listFiles(SNAPSHOT_DIRECTORY);
-      return Promise.all(
-        paths.map(async (path) => ({ id: path, text: strFromU8(await readRemoteFile(path)) })),
-      );
-    },
-    async uploadCertificate(sha256, uri) {
-      await assertAvailable();
-      const bytes = await fileStore.readBytes(uri);
-      await remoteDirectory.writeFile(`${CERTIFICATE_DIRECTORY}/${sha256}`, bytes);
-    },
-    async downloadCertificate(sha256) {
-      await assertAvailable();
-      const path = `${CERTIFICATE_DIRECTORY}/${sha256}`;
-      return (await remoteDirectory.hasFile(path)) ? readRemoteFile(path) : null;
-    },
-    async deleteRemoteData() {
-      await assertAvailable();
-      await remoteDirectory.deleteDirectory(SNAPSHOT_DIRECTORY);
-      await remoteDirectory.deleteDirectory(CERTIFICATE_DIRECTORY);
-    },
   };
 }

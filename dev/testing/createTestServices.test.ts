@@ -25,10 +25,11 @@ test('devices with one remote directory receive each other’s snapshots', async
   const remoteDirectory = createRemoteDirectory();
   const firstDevice = await createTestServices({ remoteDirectory });
   const secondDevice = await createTestServices({ remoteDirectory });
+  const snapshot = { id: '1-a', bytes: Uint8Array.of(1) };
 
-  await firstDevice.syncStore.pushSnapshot('snapshot');
+  await firstDevice.syncStore.pushSnapshot(snapshot);
 
-  expect(await secondDevice.syncStore.pullSnapshots()).toMatchObject([{ text: 'snapshot' }]);
+  expect(await secondDevice.syncStore.pullSnapshots(['1-a'])).toEqual([snapshot]);
 });
 
 test('billing is unreachable while offline', async () => {
