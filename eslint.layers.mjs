@@ -52,6 +52,7 @@ export const layerZones = [
   createLayerZone('device', ['entities', 'features', 'app', 'runtime.ts']),
   createLayerZone('app', ['device']),
   createLayerZone('App.tsx', ['device']),
+  createLayerZone('StartupGate.tsx', ['device']),
   createLayerZone('runtime.ts', ['device']),
   ...createOrderZones('entities', ENTITY_NAMES),
   ...createOrderZones('features', FEATURE_NAMES),

@@ -1,13 +1,25 @@
-import { Stack } from 'expo-router';
+import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { useTodayRollover } from '@/shared/runtime/useTodayRollover';
+import { FailureScreen } from '@/shared/ui/screens/FailureScreen';
+import { ToastHost } from '@/shared/ui/toast/ToastHost';
 
 /** A deep link opens its screen above the tabs, so Back always has a destination. */
 export const unstable_settings = { anchor: '(tabs)' };
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  return (
+    <FailureScreen
+      title="Something went wrong"
+      message="Your licenses and certificates are safe."
+      onRetry={retry}
+    />
+  );
+}
 
 export default function RootLayout() {
   const { theme } = useUnistyles();
@@ -16,13 +28,17 @@ export default function RootLayout() {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <StatusBar style="auto" />
+        <StatusBar style={theme.isDark ? 'light' : 'dark'} />
         <Stack
           screenOptions={{
             headerShown: false,
             contentStyle: { backgroundColor: theme.colors.background },
           }}
-        />
+        >
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+        </Stack>
+        <ToastHost />
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

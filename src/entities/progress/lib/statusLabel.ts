@@ -6,7 +6,7 @@ import type { Progress, Status } from '../model';
 
 export type ProgressTone = 'accent' | 'danger' | 'success' | 'warning';
 
-const STATUS_TONES: Record<Status, ProgressTone> = {
+export const STATUS_TONES: Record<Status, ProgressTone> = {
   overdue: 'danger',
   expired: 'danger',
   annualMinimumMissed: 'danger',
@@ -75,4 +75,13 @@ export function describeEarnedHours({ cycle, earnedHours }: Progress): string {
   return cycle.requiredHours === 0
     ? 'No hours required'
     : formatHoursFraction(earnedHours, cycle.requiredHours);
+}
+
+/** The ring as one sentence: "Florida RN: 16 of 24 h, 4.4 h behind pace". */
+export function describeProgress(progress: Progress): string {
+  const parts = [describeEarnedHours(progress), getStatusLabel(progress)];
+  if (hasRegistryProblem(progress)) {
+    parts.push('Registry problem');
+  }
+  return `${progress.credential.name}: ${parts.join(', ')}`;
 }
