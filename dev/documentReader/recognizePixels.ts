@@ -4,7 +4,7 @@ import type { PageText, TextLine } from '@/shared/services/documentReader';
 
 type Pixels = Pick<ImageData, 'data' | 'height' | 'width'>;
 
-const AUTOMATIC_SEGMENTATION = '3' as PSM;
+const AUTOMATIC_SEGMENTATION = '11' as PSM;
 /** A gap between words wider than this many line heights separates two columns. */
 const COLUMN_GAP_RATIO = 1.5;
 

@@ -1,0 +1,59 @@
+import type { StagedFields } from '@/entities/staged/lib/fields';
+import type { CalendarDate } from '@/shared/lib/calendarDate';
+
+import { analyzePage } from './fields/analyzePage';
+import { extractCategory } from './fields/category';
+import { extractCompletedOn } from './fields/completedOn';
+import { isCourseList } from './fields/courseList';
+import { findCreditMentions } from './fields/creditMentions';
+import { extractHours } from './fields/hours';
+import { extractProvider, indexKnownProviders } from './fields/provider';
+import { findProviderMentions } from './fields/providerMentions';
+import { chooseTitle } from './fields/title';
+import { buildPage } from './layout/buildPage';
+import type { PageContent } from './layout/page';
+import { createField, createMissingField } from './scoring';
+
+export interface ExtractionContext {
+  today: CalendarDate;
+  /** The providers of the activities that the user has saved. */
+  knownProviders: string[];
+}
+
+const SEVERAL_COURSES = 'Lists several courses';
+
+/** Reads the five fields from the positioned lines of one page. */
+export function extractPageFields(
+  content: PageContent,
+  pageIndex: number,
+  context: ExtractionContext,
+): StagedFields {
+  const page = analyzePage(buildPage(content, pageIndex));
+  const providerMentions = findProviderMentions(page);
+  const title = chooseTitle(page, providerMentions);
+  const knownProviders = indexKnownProviders(context.knownProviders);
+  const provider = extractProvider(page, providerMentions, title, knownProviders);
+  if (isCourseList(page)) {
+    return {
+      title: createMissingField(SEVERAL_COURSES),
+      provider,
+      hours: createMissingField(SEVERAL_COURSES),
+      completedOn: createMissingField(SEVERAL_COURSES),
+      category: extractCategory(page, undefined, {
+        field: createMissingField(''),
+        categorySplit: [],
+        creditCategories: [],
+      }),
+      categorySplit: [],
+    };
+  }
+  const hours = extractHours(page, findCreditMentions(page, title));
+  return {
+    title: title ? createField(page, title) : createMissingField('No title found'),
+    provider,
+    hours: hours.field,
+    completedOn: extractCompletedOn(page, page.dateMentions, context.today),
+    category: extractCategory(page, title, hours),
+    categorySplit: hours.categorySplit,
+  };
+}

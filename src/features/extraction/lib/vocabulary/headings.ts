@@ -1,0 +1,18 @@
+import { compileTerms, createWordSet, hasOnlyWords } from './terms';
+
+const HEADING_WORDS = createWordSet(`
+  accomplishment accredited achievement acknowledgment activity ama and approved attendance attendee attestation award
+  card category ce certificate certification certified ceu claim cle cme cne completion confirmation congratulations
+  contact continuing copy course cpd cpe credit credits dental development documentation education educational ems
+  excellence for form hour hours in interprofessional learner learning legal letter mandatory mcle medical minimum multi
+  ncpd nursing of official online participant participation pd pdh pdu pharmacy physician pra professional program proof
+  recognition record report seminar state statement successful the training transcript uniform verification webinar workshop
+`);
+
+const HEADING_PHRASE = compileTerms`
+  ^(?:\S+ ){0,3}(?:certificate|statement|record|verification|confirmation|proof|documentation|letter) of (?:\S+ ){0,3}(?:completion|attendance|participation|credits?|achievement|education|training|learning|hours),
+  ^(?:\S+ ){0,4}(?:certificate|transcript)$, ^(?:minimum |mandatory )?continuing (?:\S+ )?education [-–—]`;
+
+/** Whether `text` names the kind of document, such as "Certificate of Completion". */
+export const isHeading = (text: string) =>
+  text.length < 90 && (hasOnlyWords(text, HEADING_WORDS) || HEADING_PHRASE.test(text));

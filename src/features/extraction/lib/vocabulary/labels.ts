@@ -1,0 +1,82 @@
+import { compileExactTerms, createWordSet, hasOnlyWords, joinTerms } from './terms';
+
+export const ACTIVITY_NOUN = joinTerms`
+  course, activity, program(?:me)?, session, seminar, webinar, webcast, workshop, event, class,
+  training, module, conference, presentation, offering, lecture, symposium, material, series,
+  meeting, in-?service, lesson, podcast, article, curriculum, tutorial, institute, summit`;
+
+const ACTIVITY_QUALIFIER = joinTerms`
+  c[elmnp]e, ce, cpd, pd, mcle, educational, education, continuing education, learning, training,
+  online, live, approved, accredited, completed, professional development, enduring, self-study`;
+const ACTIVITY = `(?:${ACTIVITY_QUALIFIER} )?${ACTIVITY_NOUN}(?: ?(?:/|or) ?${ACTIVITY_NOUN})?`;
+
+export const TITLE_LABEL = compileExactTerms`
+  title, ${ACTIVITY}(?: (?:title|name|topic))?(?: (?:completed|attended|taken))?,
+  (?:title|name) of (?:the )?${ACTIVITY}, (?:subject(?: matter)?|topic) ?/ ?title,
+  title ?/ ?(?:subject|topic), ${ACTIVITY} (?:code|number|no\.?|#) (?:and|&|/) (?:title|name),
+  ${ACTIVITY} (?:title|name) (?:and|&|/) (?:code|number|no\.?|#)`;
+
+/** Introduces the title on some certificates and the category on others. */
+export const SUBJECT_LABEL = compileExactTerms`topic, subject, subject matter, re`;
+
+const PROVIDER_NOUN = joinTerms`provider, sponsor, organi[sz]er, issuer, host, vendor`;
+const PROVIDER_QUALIFIER = joinTerms`${ACTIVITY_QUALIFIER}, ${ACTIVITY_NOUN}, authorized, registered`;
+export const PROVIDING_VERB = joinTerms`
+  provided, presented, offered, sponsored, issued, hosted, organi[sz]ed, conducted, delivered,
+  awarded, produced, given, granted`;
+
+export const PROVIDER_LABEL = compileExactTerms`
+  (?:${PROVIDER_QUALIFIER} ){0,2}${PROVIDER_NOUN}(?: ?/ ?${PROVIDER_NOUN})?(?: name| organi[sz]ation)?,
+  name of (?:the )?(?:${PROVIDER_QUALIFIER} ){0,2}${PROVIDER_NOUN}, provider of record,
+  (?:${ACTIVITY_NOUN} |credit )?${PROVIDING_VERB} by,
+  (?:sponsoring|issuing|providing|training|presenting|host|awarding) (?:organi[sz]ation|agency|body|institution|entity)`;
+
+export const HOLDER_LABEL = compileExactTerms`
+  name, full name, (?:awarded|presented|issued|granted) to,
+  (?:name of )?(?:participant|learner|attendee|student|licensee|attorney|recipient|employee|member|nurse|physician|educator|teacher|trainee|pharmacist|candidate|holder|registrant)(?:'s)?(?: name)?`;
+
+export const CATEGORY_LABEL = compileExactTerms`
+  (?:(?:nasba|primary|recommended) )?fields? of study,
+  (?:(?:ce|cle|cpe|credit|course|content|topic|subject|cerp|synergy cerp|acpe|mandatory|required) )?(?:category|topic|subject)(?: area| code| designator| matter)?,
+  (?:content|credit|practice|knowledge|focus|competency|skill) area, area of (?:study|practice),
+  (?:cle |ce )?credit type, type of credit, (?:nccp |nccr )?component, nccp(?: category)?,
+  (?:pmi )?talent triangle(?: area| skill| category| alignment)?, pdu (?:category|type),
+  (?:state )?(?:requirement|mandate)(?: met| satisfied)?`;
+
+const LABEL_WORDS = createWordSet(`
+  a accreditation accredited activity address amount and approval approved area at attendance
+  attended attendee authorized available award awarded bar birth by card category ce ceh ceu ceus
+  center certificate certification city claimed class cle clock cme cne code completed completion
+  component contact continuing course cpd cpe cpeu cpeus credit credits date dates delivery
+  description director due duration earned education employer end ethics event expiration expires
+  expiry facilitator faculty field format general grade granted held hour hours hrs id instruction
+  instructional instructor instructors issue issued jurisdiction learner length level licence
+  license licensee location maximum mcle method minutes name no number of on organization
+  participant participation pd pdh pdhs pdu pdus period pharmacology points presented presenter
+  printed profession program provided provider record reference registration release released renew
+  renewal result s score session signature signed speaker speakers sponsor start state status
+  student study subject through time title topic total trainer training type unit units until valid
+  value venue verification version
+`);
+
+const MAX_LABEL_LENGTH = 48;
+
+/** Removes the trailing colon and a parenthetical such as "(s)" or "(MM/DD/YYYY)". */
+export const trimLabel = (text: string) => text.replace(/ ?\([^()]{0,30}\)| ?[:.]$/g, '').trim();
+
+const FIELD_LABELS = [TITLE_LABEL, PROVIDER_LABEL, HOLDER_LABEL, CATEGORY_LABEL];
+
+/** Whether `text` is a caption without a value, such as "Date completed". */
+export function isLabel(text: string): boolean {
+  if (text.length > MAX_LABEL_LENGTH) {
+    return false;
+  }
+  const label = trimLabel(text);
+  return hasOnlyWords(label, LABEL_WORDS) || FIELD_LABELS.some((pattern) => pattern.test(label));
+}
+
+/** Returns the length of the "Label: " that starts `text`, or 0. */
+export function getLabelPrefixLength(text: string): number {
+  const prefix = /^[^:]{2,48}: ?/.exec(text)?.[0];
+  return prefix !== undefined && isLabel(prefix.trim()) ? prefix.length : 0;
+}
