@@ -96,10 +96,16 @@ CREATE TABLE `reminder_setting` (
 --> statement-breakpoint
 CREATE TABLE `staged` (
 	`id` text PRIMARY KEY NOT NULL,
+	`file_name` text NOT NULL,
+	`picked_uri` text,
 	`certificate_id` text,
 	`status` text NOT NULL,
 	`fields` text,
 	`error` text,
+	`attempt_count` integer DEFAULT 0 NOT NULL,
+	`can_auto_file` integer DEFAULT false NOT NULL,
+	`activity_id` text,
+	`summary_state` text,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`certificate_id`) REFERENCES `certificate`(`id`) ON UPDATE no action ON DELETE set null
 );
