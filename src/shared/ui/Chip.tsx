@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MAX_BAR_FONT_SCALE, Text } from './Text';
 import { MIN_TOUCH_TARGET, PRESSED_OPACITY } from './touchTarget';
 
 interface ChipProps {
@@ -41,7 +41,12 @@ export function Chip({
     >
       <View style={styles.pill}>
         {leadingIcon && <Icon name={leadingIcon} size={16} tone={tone} />}
-        <Text variant="captionStrong" tone={tone} style={styles.label}>
+        <Text
+          variant="captionStrong"
+          tone={tone}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={14} tone={tone} />}

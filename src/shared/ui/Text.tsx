@@ -12,6 +12,12 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   section: 1.75,
 };
 
+/** For text in pinned bars, which would otherwise leave no room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.4;
+
+// Inter's tabular set also widens the hyphen, which makes "audit-ready" read as two words.
+const HYPHENATED_WORD_PATTERN = /[a-z]-|-[a-z]/i;
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: ContentTone;
@@ -19,11 +25,13 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ align, style, tone = 'primary', variant = 'body', ...props }: TextProps) {
+  const isTabular =
+    typeof props.children !== 'string' || !HYPHENATED_WORD_PATTERN.test(props.children);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
-      style={[styles.text(variant, tone, align), style]}
+      style={[styles.text(variant, tone, align), isTabular && styles.tabular, style]}
     />
   );
 }
@@ -32,7 +40,7 @@ const styles = StyleSheet.create((theme) => ({
   text: (variant: TextVariant, tone: ContentTone, textAlign: TextProps['align']) => ({
     ...theme.typography[variant],
     color: theme.colors[CONTENT_TONE_ROLES[tone]],
-    fontVariant: ['tabular-nums'],
     textAlign,
   }),
+  tabular: { fontVariant: ['tabular-nums'] },
 }));

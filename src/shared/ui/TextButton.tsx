@@ -3,11 +3,9 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { ContentTone } from '../theme/tones';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MAX_BAR_FONT_SCALE, Text } from './Text';
 import { DISABLED_OPACITY, MIN_TOUCH_TARGET, PRESSED_OPACITY } from './touchTarget';
 import { type PressHandler, useExclusivePress } from './useExclusivePress';
-
-const MAX_FONT_SCALE = 1.4;
 
 interface TextButtonProps {
   label: string;
@@ -43,7 +41,7 @@ export function TextButton({
       <Text
         variant="bodyStrong"
         tone={tone}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.label}
       >
         {label}

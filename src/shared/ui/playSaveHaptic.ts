@@ -1,7 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
+import { logError } from '../lib/logError';
+
 export function playSaveHaptic(): void {
-  notificationAsync(NotificationFeedbackType.Success).catch((error: unknown) =>
-    console.warn('Haptics.notificationAsync failed', error),
-  );
+  notificationAsync(NotificationFeedbackType.Success).catch(logError);
 }

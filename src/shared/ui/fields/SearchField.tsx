@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { MAX_BAR_FONT_SCALE } from '../Text';
 import { BareTextInput } from './BareTextInput';
 
 const SEARCH_DEBOUNCE_MS = 120;
@@ -57,6 +58,7 @@ export function SearchField({
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         returnKeyType="search"
         style={styles.input}
       />

@@ -4,7 +4,7 @@ import { type PressHandler, useExclusivePress } from '../useExclusivePress';
 import { RowContent, type RowContentProps } from './RowContent';
 import { RowFrame } from './RowFrame';
 
-interface ListRowProps extends RowContentProps {
+export interface ListRowProps extends RowContentProps {
   /** While a returned promise is pending, the row shows a spinner and ignores presses. */
   onPress?: PressHandler;
   /** A chevron by default on a pressable, non-destructive row; `null` shows none. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { StyleSheet } from 'react-native-unistyles';
@@ -6,32 +6,34 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { ListRow, type ListRowProps } from './ListRow';
 
 const SWIPE_THRESHOLD = 88;
 
-interface SwipeableRowProps {
-  actionLabel: string;
+interface SwipeAction {
+  label: string;
   /** The name of the equivalent button, such as "Dismiss Sepsis Update". */
   accessibilityLabel: string;
   icon?: IconName;
   /** Must remove the row from its list. */
-  onAction: () => void;
-  children: ReactNode;
+  onPress: () => void;
 }
 
-/** A row that is removed by a swipe to the left or by its trailing button. */
-export function SwipeableRow({
-  accessibilityLabel,
-  actionLabel,
-  children,
-  icon = 'close',
-  onAction,
-}: SwipeableRowProps) {
+interface SwipeableRowProps extends ListRowProps {
+  action: SwipeAction;
+}
+
+/** A `ListRow` that is removed by a swipe to the left or by its trailing button. */
+export function SwipeableRow({ action, onPress, ...rowProps }: SwipeableRowProps) {
+  const icon = action.icon ?? 'close';
+  // Presses are ignored during a swipe so that releasing it does not also open the row.
+  const [isSwiping, setIsSwiping] = useState(false);
+
   const renderAction = () => (
     <View aria-hidden style={styles.action}>
       <Icon name={icon} size={20} tone="danger" />
       <Text variant="calloutStrong" tone="danger">
-        {actionLabel}
+        {action.label}
       </Text>
     </View>
   );
@@ -41,16 +43,24 @@ export function SwipeableRow({
       rightThreshold={SWIPE_THRESHOLD}
       overshootRight={false}
       renderRightActions={renderAction}
-      onSwipeableOpen={() => onAction()}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
+      onSwipeableOpen={() => action.onPress()}
     >
       <View style={styles.row}>
-        <View style={styles.content}>{children}</View>
+        <View style={styles.content}>
+          <ListRow
+            accessory={null}
+            {...rowProps}
+            onPress={onPress && (() => !isSwiping && onPress())}
+          />
+        </View>
         <IconButton
           icon={icon}
           iconSize={20}
           tone="secondary"
-          accessibilityLabel={accessibilityLabel}
-          onPress={onAction}
+          accessibilityLabel={action.accessibilityLabel}
+          onPress={action.onPress}
         />
       </View>
     </ReanimatedSwipeable>

@@ -16,7 +16,8 @@ export function ScreenList<Item>(props: LegendListProps<Item>) {
       style={{ flex: 1 }}
       contentContainerStyle={{
         paddingTop: SPACING.sm,
-        paddingHorizontal: SPACING.lg,
+        paddingLeft: SPACING.lg,
+        paddingRight: SPACING.lg,
         paddingBottom: bottomInset + SPACING.lg,
       }}
       {...props}

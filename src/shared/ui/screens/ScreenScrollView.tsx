@@ -12,6 +12,7 @@ export function ScreenScrollView({ children }: { children: ReactNode }) {
   const { bottomInset, footerHeight, onScroll } = use(ScreenBodyContext);
   return (
     <KeyboardAwareScrollView
+      tabIndex={0}
       bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}

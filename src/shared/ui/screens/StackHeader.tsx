@@ -3,11 +3,9 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { MAX_BAR_FONT_SCALE, Text } from '../Text';
 import { MIN_TOUCH_TARGET } from '../touchTarget';
 import { navigateBack } from './navigateBack';
-
-const MAX_TITLE_FONT_SCALE = 1.4;
 
 export interface StackHeaderProps {
   /** Text, or a control such as a cycle selector. */
@@ -43,7 +41,7 @@ export function StackHeader({
             variant="bodyStrong"
             align="center"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}
           </Text>

@@ -52,6 +52,7 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: 'space-between',
     columnGap: theme.spacing.sm,
     minHeight: 60,
+    paddingVertical: theme.spacing.xs,
     paddingLeft: theme.spacing.xl,
     paddingRight: theme.spacing.lg,
   },
