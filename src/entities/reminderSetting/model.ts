@@ -28,3 +28,16 @@ export interface ReminderSetting {
   renewalOn: boolean;
   cadence: Cadence;
 }
+
+/** The offsets that a user can choose, in days before a deadline. */
+export const DEADLINE_OFFSETS = [90, 30, 7];
+
+export function createDefaultReminderSetting(credentialId: string): ReminderSetting {
+  return {
+    credentialId,
+    paceOn: true,
+    deadlineOffsets: DEADLINE_OFFSETS,
+    renewalOn: true,
+    cadence: 'monthly',
+  };
+}
