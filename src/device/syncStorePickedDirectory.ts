@@ -1,5 +1,6 @@
 import { Directory, File, FileMode } from 'expo-file-system';
 
+import { concatBytes } from '@/shared/lib/concatBytes';
 import { yieldToEventLoop } from '@/shared/lib/yieldToEventLoop';
 import type { PreferenceStore } from '@/shared/services/preferenceStore';
 
@@ -32,14 +33,6 @@ function readSyncFile(file: File): null | SyncFile {
   } finally {
     handle.close();
   }
-}
-
-function prependHeader(name: string, bytes: Uint8Array): Uint8Array {
-  const header = new TextEncoder().encode(`perennial-sync ${name} ${bytes.length}\n`);
-  const content = new Uint8Array(header.length + bytes.length);
-  content.set(header);
-  content.set(bytes, header.length);
-  return content;
 }
 
 const isCancellation = (error: unknown) =>
@@ -114,7 +107,8 @@ export function createPickedDirectory(preferenceStore: PreferenceStore): CloudDi
       // Overwriting can leave old bytes after shorter content, so a damaged copy is deleted first.
       deleteSyncFiles((syncFile) => syncFile.name === name);
       const file = (await getDirectory()).createFile(name, 'application/octet-stream');
-      file.write(prependHeader(name, bytes));
+      const header = new TextEncoder().encode(`perennial-sync ${name} ${bytes.length}\n`);
+      file.write(concatBytes([header, bytes]));
     },
     deleteFile: async (name) => deleteSyncFiles((syncFile) => syncFile.name === name),
     async deleteAllFiles() {

@@ -10,8 +10,18 @@ export const settingsSchema = z.object({
   holderName: z.string().catch(''),
   syncOn: z.boolean().catch(false),
   syncState: z.enum(['off', 'syncing', 'pending', 'upToDate', 'error']).catch('off'),
+  /** Why the last sync did not finish. */
+  syncProblem: z
+    .enum(['unreachable', 'downloading', 'refused', 'newerFormat', 'failed'])
+    .nullable()
+    .catch(null),
+  /** Damaged snapshots that the last sync skipped. */
+  skippedSnapshotCount: z.number().catch(0),
+  /** Certificates whose file had not arrived at the last sync. */
+  missingCertificateCount: z.number().catch(0),
   lastSyncAt: z.number().nullable().catch(null),
   lastBackupAt: z.number().nullable().catch(null),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
+export type SyncProblem = NonNullable<Settings['syncProblem']>;

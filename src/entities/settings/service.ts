@@ -9,6 +9,8 @@ const SETTINGS_KEY = 'settings';
 
 export const getSettingsStore = memoizeByRuntime(() => createStore(() => settingsSchema.parse({})));
 
+export const getSettings = (runtime: Runtime): Settings => getSettingsStore(runtime).getState();
+
 export async function loadSettings(runtime: Runtime): Promise<void> {
   const settingsJson = await runtime.services.preferenceStore.getItem(SETTINGS_KEY);
   getSettingsStore(runtime).setState(settingsSchema.parse(JSON.parse(settingsJson ?? '{}')));
@@ -22,4 +24,10 @@ export function updateSettings(runtime: Runtime, changes: Partial<Settings>): Pr
     SETTINGS_KEY,
     JSON.stringify(settingsStore.getState()),
   );
+}
+
+/** Deletes every stored preference and returns the settings to their defaults. */
+export async function clearPreferences(runtime: Runtime): Promise<void> {
+  await runtime.services.preferenceStore.clearItems();
+  await loadSettings(runtime);
 }
