@@ -1,5 +1,4 @@
 import { get, set } from 'idb-keyval';
-import debounce from 'lodash.debounce';
 import type { InitSqlJsStatic, SqlValue } from 'sql.js';
 // The package's default entry imports node:fs, which fails the phone bundles of the dev entry.
 const initSqlJs: InitSqlJsStatic = require('sql.js/dist/sql-wasm-browser.js');
@@ -9,7 +8,7 @@ import { createSqlJsDatabase, exportDatabase } from '@dev/database/createSqlJsDa
 
 const SNAPSHOT_KEY = 'database';
 const JOURNAL_KEY = 'dev:databaseJournal';
-const SNAPSHOT_DELAY_MS = 250;
+const SNAPSHOT_DELAY_MS = 500;
 const READ_STATEMENT_PATTERN = /^\s*select\b/i;
 
 interface Snapshot {
@@ -39,6 +38,7 @@ export async function openBrowserDatabase(): Promise<{
   ]);
   const connection = new sqlJs.Database(snapshot?.bytes);
   let sequenceNumber = snapshot?.sequenceNumber ?? 0;
+  let snapshotTimer: ReturnType<typeof setTimeout> | undefined;
   let journal: JournalEntry[] = JSON.parse(localStorage.getItem(JOURNAL_KEY) ?? '[]');
 
   connection.run('PRAGMA foreign_keys = ON');
@@ -56,7 +56,12 @@ export async function openBrowserDatabase(): Promise<{
   }
 
   // Transactions are synchronous, so neither the timer nor the event fires inside one.
-  const scheduleSnapshot = debounce(saveSnapshot, SNAPSHOT_DELAY_MS, { maxWait: 2000 });
+  function scheduleSnapshot() {
+    snapshotTimer ??= setTimeout(() => {
+      snapshotTimer = undefined;
+      void saveSnapshot();
+    }, SNAPSHOT_DELAY_MS);
+  }
   window.addEventListener('pagehide', () =>
     localStorage.setItem(JOURNAL_KEY, JSON.stringify(journal)),
   );
@@ -65,7 +70,7 @@ export async function openBrowserDatabase(): Promise<{
     if (!READ_STATEMENT_PATTERN.test(sqlText)) {
       sequenceNumber += 1;
       journal.push({ sequenceNumber, sqlText, parameters });
-      void scheduleSnapshot();
+      scheduleSnapshot();
     }
   });
   return { database, saveSnapshot };
