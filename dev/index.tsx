@@ -7,12 +7,18 @@ import './launch/urlLaunchOptions';
 
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
+import { Platform } from 'react-native';
 
 import { App } from '@/App';
 
-import { startBrowserEnvironment } from './browser/startBrowserEnvironment';
+import type { DevEnvironment } from './launch/devEnvironment';
 
-const environmentPromise = startBrowserEnvironment();
+const startEnvironment: () => Promise<DevEnvironment> =
+  Platform.OS === 'web'
+    ? require('./browser/startBrowserEnvironment').startBrowserEnvironment
+    : require('./phone/startPhoneEnvironment').startPhoneEnvironment;
+
+const environmentPromise = startEnvironment();
 
 function DevApp() {
   const { overlay, services } = use(environmentPromise);

@@ -3,7 +3,10 @@ import { simulateForeground } from '@dev/launch/simulateForeground';
 
 import { MenuAction, MenuSection } from '../MenuControls';
 
-const QUICK_ACTIONS = [{ title: 'Scan certificate', route: '/capture' }];
+const QUICK_ACTIONS = [
+  { title: 'Log CE', route: '/activities/new' },
+  { title: 'Scan certificate', route: '/capture?source=camera' },
+];
 
 export function SystemEventSection({ services }: { services: BrowserServices }) {
   return (
