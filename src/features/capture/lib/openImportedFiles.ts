@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+
+import { getErrorMessage } from '@/shared/lib/errorMessage';
+import type { Runtime } from '@/shared/runtime/createRuntime';
+import type { PickedFile } from '@/shared/services/filePicker';
+import { showToast } from '@/shared/ui/toast/toastStore';
+
+import { importFiles } from './importFiles';
+
+interface OpenOptions {
+  /** Review takes the place of the current screen in the history. */
+  replacesScreen?: boolean;
+}
+
+/** One file leads to Review. Several start a bulk import and return to the Dashboard. Never throws. */
+export function openImportedFiles(
+  runtime: Runtime,
+  files: PickedFile[],
+  { replacesScreen = false }: OpenOptions = {},
+): void {
+  try {
+    const [id, ...otherIds] = importFiles(runtime, files);
+    if (otherIds.length > 0) {
+      router.dismissTo('/');
+    } else if (id !== undefined) {
+      const navigate = replacesScreen ? router.replace : router.push;
+      navigate({ pathname: '/review/[id]', params: { id } });
+    }
+  } catch (error) {
+    showToast({ message: getErrorMessage(error) });
+  }
+}
