@@ -178,6 +178,12 @@ describe('the Android release project', () => {
     );
   });
 
+  test('discards a replayed intent before any library reads it', () => {
+    expect(
+      readOutput(`${ANDROID_SOURCE_DIRECTORY}/java/app/perennial/mobile/MainActivity.kt`),
+    ).toMatch(/fun onCreate\(.*LAUNCHED_FROM_HISTORY.*super\.onCreate/s);
+  });
+
   test.each(['backup_rules', 'data_extraction_rules'])('%s excludes certificates', (name) => {
     expect(readManifest()).toContain(`"@xml/${name}"`);
     expect(readResource(`${name}.xml`)).toContain(
