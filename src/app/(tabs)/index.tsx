@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function DashboardRoute() {
-  return <Text role="heading">Dashboard</Text>;
-}
+export { DashboardScreen as default } from '@/features/dashboard/ui/DashboardScreen';

@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { getHeadline } from '@/entities/progress/lib/headline';
+import { getActiveProgressList, getUniqueHours } from '@/entities/progress/lib/progress';
+import { useCredentialTotals } from '@/entities/progress/lib/useCredentialTotals';
+import { ImportProgressToast } from '@/features/capture/ui/ImportProgressToast';
+import { SyncChip } from '@/features/sync/ui/SyncChip';
+import { useToday } from '@/shared/runtime/useToday';
+import { FloatingButton } from '@/shared/ui/FloatingButton';
+import { IconButton } from '@/shared/ui/IconButton';
+import { ActionListItem } from '@/shared/ui/lists/ActionList';
+import { ScreenList } from '@/shared/ui/screens/ScreenList';
+import { TabScreen } from '@/shared/ui/screens/TabScreen';
+import { SectionHeader } from '@/shared/ui/Section';
+
+import { ArchivedCredentials } from './ArchivedCredentials';
+import { CredentialRow } from './CredentialRow';
+import { HeadlineCard } from './HeadlineCard';
+import { StatCards } from './StatCards';
+import { WelcomeState } from './WelcomeState';
+
+const ESTIMATED_ROW_HEIGHT = 98;
+
+export function DashboardScreen() {
+  const totalsList = useCredentialTotals();
+  const progressList = getActiveProgressList(totalsList, useToday());
+  const headline = getHeadline(progressList);
+  const archivedCredentials = totalsList
+    .map(({ credential }) => credential)
+    .filter(({ archivedAt }) => archivedAt !== null);
+
+  if (headline === null) {
+    return (
+      <TabScreen title="Perennial" trailing={<SyncChip />}>
+        <ImportProgressToast />
+        <WelcomeState hasArchivedCredentials={archivedCredentials.length > 0} />
+        <ArchivedCredentials credentials={archivedCredentials} />
+      </TabScreen>
+    );
+  }
+
+  return (
+    <TabScreen
+      title="Perennial"
+      trailing={<SyncChip />}
+      isScrollable={false}
+      floatingButton={
+        <FloatingButton icon="scan" label="Add CE" onPress={() => router.navigate('/capture')} />
+      }
+    >
+      <ScreenList
+        data={progressList}
+        extraData={progressList.length}
+        keyExtractor={(progress) => progress.credential.id}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        ListHeaderComponent={
+          <View>
+            <View style={styles.summary}>
+              <HeadlineCard headline={headline} />
+              <ImportProgressToast />
+              <StatCards uniqueHours={getUniqueHours(progressList)} />
+            </View>
+            <SectionHeader
+              title="Licenses"
+              action={
+                <IconButton
+                  icon="plus"
+                  accessibilityLabel="Add a license"
+                  onPress={() => router.navigate('/credentials/templates')}
+                />
+              }
+            />
+          </View>
+        }
+        renderItem={({ item, index }) => (
+          <ActionListItem isFirst={index === 0} isLast={index === progressList.length - 1}>
+            <CredentialRow progress={item} />
+          </ActionListItem>
+        )}
+        ListFooterComponent={<ArchivedCredentials credentials={archivedCredentials} />}
+      />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  summary: { gap: theme.spacing.sm, paddingBottom: theme.spacing.sm },
+}));
