@@ -1,5 +1,6 @@
 import { loadSettings } from '@/entities/settings/service';
 import { drainImportQueue, startImportQueue } from '@/features/capture/lib/importQueue';
+import { startExportCleanup } from '@/features/export/lib/exportCleanup';
 import { startEntitlementRefresh } from '@/features/paywall/lib/entitlementRefresh';
 import { rescheduleReminders, startReminders } from '@/features/reminders/lib/reminderScheduler';
 import { startStorageCleanup } from '@/features/storage/lib/startStorageCleanup';
@@ -16,6 +17,7 @@ export interface StartedRuntime extends Runtime {
 /** Each starts its work without awaiting it, and returns the function that stops it. */
 const SUBSCRIBERS: ((runtime: Runtime) => () => void)[] = [
   startStorageCleanup,
+  startExportCleanup,
   startEntitlementRefresh,
   startImportQueue,
   startSync,

@@ -1,7 +1,7 @@
 import { type CalendarDate, getDateParts } from './calendarDate';
 
 // A lookup instead of date-fns `format`: lists format one date per row, and `Date` is slow on Hermes.
-const MONTH_NAMES = [
+export const MONTH_NAMES = [
   'January',
   'February',
   'March',

@@ -6,14 +6,17 @@ import type { Transaction } from '@/shared/database/dataStore';
 import { activityCredentialTable, type ActivityDraft, activityTable } from '../model';
 import { countActivities } from './queries';
 
+export interface NewActivity extends ActivityDraft {
+  id: string;
+  /** Replaces the transaction's version, so that a merge prefers another copy of the row. */
+  updatedAt?: number;
+}
+
 /**
  * Inserts many activities through two prepared statements. No row, live or deleted, may have one of
  * the ids. Throws `FreeLimitError` unless all of them fit.
  */
-export function insertActivities(
-  transaction: Transaction,
-  activities: (ActivityDraft & { id: string })[],
-): void {
+export function insertActivities(transaction: Transaction, activities: NewActivity[]): void {
   if (activities.length === 0) {
     return;
   }
@@ -24,6 +27,7 @@ export function insertActivities(
     () => countActivities(database) + activities.length - 1,
   );
 
+  const rowVersion = transaction.getRowVersion();
   const insertActivity = database
     .insert(activityTable)
     .values({
@@ -37,7 +41,8 @@ export function insertActivities(
       notes: sql.placeholder('notes'),
       certificateId: sql.placeholder('certificateId'),
       createdAt: nowMs,
-      ...transaction.getRowVersion(),
+      updatedAt: sql.placeholder('updatedAt'),
+      updatedBy: rowVersion.updatedBy,
     })
     .prepare();
   const insertLink = database
@@ -46,14 +51,15 @@ export function insertActivities(
       activityId: sql.placeholder('activityId'),
       credentialId: sql.placeholder('credentialId'),
       hours: sql.placeholder('hours'),
-      ...transaction.getRowVersion(),
+      updatedAt: sql.placeholder('updatedAt'),
+      updatedBy: rowVersion.updatedBy,
     })
     .prepare();
 
-  for (const { links, ...activity } of activities) {
-    insertActivity.run(activity);
+  for (const { links, updatedAt = rowVersion.updatedAt, ...activity } of activities) {
+    insertActivity.run({ ...activity, updatedAt });
     for (const link of links) {
-      insertLink.run({ ...link, activityId: activity.id });
+      insertLink.run({ ...link, activityId: activity.id, updatedAt });
     }
   }
 }

@@ -30,8 +30,16 @@ export function getTier(entitlement: Entitlement | null, nowMs: number): Tier {
   return nowMs <= paidUntilMs + OFFLINE_ALLOWANCE_DAYS * MS_PER_DAY ? 'pro' : 'free';
 }
 
+export function countAddableRecords(
+  tier: Tier,
+  recordKind: RecordKind,
+  liveRowCount: number,
+): number {
+  return tier === 'pro' ? Infinity : Math.max(0, FREE_RECORD_LIMITS[recordKind] - liveRowCount);
+}
+
 export function canAddRecord(tier: Tier, recordKind: RecordKind, liveRowCount: number): boolean {
-  return tier === 'pro' || liveRowCount < FREE_RECORD_LIMITS[recordKind];
+  return countAddableRecords(tier, recordKind, liveRowCount) > 0;
 }
 
 export function canUseFeature(tier: Tier, feature: PaidFeature): boolean {
