@@ -1,6 +1,7 @@
 import { getProgress } from '@/entities/progress/lib/progress';
 import type { CredentialTotals, CycleTotals } from '@/entities/progress/model';
 import type { CalendarDate, DateRange } from '@/shared/lib/calendarDate';
+import { formatDateRange } from '@/shared/lib/formatDate';
 
 export type ExportPeriod =
   | (DateRange & { kind: 'dateRange' })
@@ -21,6 +22,23 @@ export interface CredentialScope {
 }
 
 const ALL_DATES: DateRange = { startDate: '0000-01-01', endDate: '9999-12-31' };
+
+export const PERIOD_LABELS: Record<ExportPeriod['kind'], string> = {
+  currentCycle: 'Current cycle',
+  previousCycle: 'Previous cycle',
+  allDates: 'All dates',
+  dateRange: 'Date range',
+};
+
+export function describePeriod(period: ExportPeriod): string {
+  return period.kind === 'dateRange'
+    ? formatDateRange(period.startDate, period.endDate)
+    : PERIOD_LABELS[period.kind];
+}
+
+export function isValidPeriod(period: ExportPeriod): boolean {
+  return period.kind !== 'dateRange' || period.startDate <= period.endDate;
+}
 
 export function isInDateRange({ startDate, endDate }: DateRange, date: CalendarDate): boolean {
   return date >= startDate && date <= endDate;

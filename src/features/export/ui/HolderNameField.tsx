@@ -1,0 +1,24 @@
+import { useSetting } from '@/entities/settings/lib/useSetting';
+import { updateSettings } from '@/entities/settings/service';
+import { reportSaveError } from '@/features/paywall/lib/openPaywall';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { TextField } from '@/shared/ui/fields/TextField';
+
+const MAX_NAME_LENGTH = 120;
+
+export function HolderNameField() {
+  const runtime = useRuntime();
+  return (
+    <TextField
+      label="Name on transcript (optional)"
+      placeholder="As on your license"
+      value={useSetting('holderName')}
+      onChangeText={(holderName) => updateSettings(runtime, { holderName }).catch(reportSaveError)}
+      maxLength={MAX_NAME_LENGTH}
+      autoCapitalize="words"
+      autoComplete="name"
+      autoCorrect={false}
+      returnKeyType="done"
+    />
+  );
+}
