@@ -18,7 +18,7 @@ export function updateStaged(transaction: Transaction, id: string, changes: Part
   updateStagedItems(transaction, eq(stagedTable.id, id), changes);
 }
 
-/** Does nothing when the row left `parsing` meanwhile, as when the user discarded it. */
+/** Does nothing when the row left `parsing` meanwhile, as when imports were canceled. */
 export function updateParsingStaged(
   transaction: Transaction,
   id: string,
@@ -37,5 +37,5 @@ export function dismissStaged(transaction: Transaction, { id, certificateId }: S
 
 /** Undoes `dismissStaged`. `staged` is the row as it was before. */
 export function restoreStaged(transaction: Transaction, { id, status }: Staged): void {
-  updateStaged(transaction, id, { status, attemptCount: 0 });
+  updateStaged(transaction, id, { status });
 }

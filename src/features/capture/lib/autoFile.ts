@@ -91,9 +91,10 @@ function sortByFilingPriority(items: Staged[], credentials: Credential[], today:
 }
 
 /** Sync can deliver an activity for the same certificate while the item waits. */
-function isAlreadyRecorded(database: Database, { certificateId, fields }: Staged): boolean {
+function isAlreadyRecorded(database: Database, staged: Staged): boolean {
+  const { certificateId } = staged;
   return (
-    (fields !== null && findPossibleDuplicateId(database, fields) !== null) ||
+    findPossibleDuplicateId(database, staged) !== null ||
     (certificateId !== null && findActivityWithCertificate(database, certificateId) !== null)
   );
 }

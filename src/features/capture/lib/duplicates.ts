@@ -2,9 +2,9 @@ import { and, eq, inArray } from 'drizzle-orm';
 
 import { isLiveActivity, selectActivities } from '@/entities/activity/lib/queries';
 import { activityTable, type LinkedActivity } from '@/entities/activity/model';
-import type { StagedFields } from '@/entities/staged/lib/fields';
 import { selectStagedItems } from '@/entities/staged/lib/queries';
 import { OPEN_STATUSES, type Staged, stagedTable } from '@/entities/staged/model';
+import { groupBy } from '@/shared/lib/groupBy';
 import { normalizeText } from '@/shared/lib/normalizeText';
 import type { Database } from '@/shared/services/database';
 
@@ -37,19 +37,27 @@ export function isCertificateInUse(database: Database, certificateId: string): b
   );
 }
 
-/** Returns the id of a saved activity with the same title and date, or null. */
-export function findPossibleDuplicateId(
-  database: Database,
-  { completedOn, title }: StagedFields,
-): null | string {
-  if (title.value === null || completedOn.value === null) {
-    return null;
-  }
-  const titleKey = getTitleKey(title.value);
-  const activitiesOfDate = database
-    .select({ id: activityTable.id, title: activityTable.title })
+/** Returns, for each item, the id of a saved activity with the same title and date, or null. */
+export function findPossibleDuplicateIds(database: Database, items: Staged[]): (null | string)[] {
+  const dates = items.flatMap(({ fields }) => fields?.completedOn.value ?? []);
+  const { completedOn, id, title } = activityTable;
+  const activities = database
+    .select({ completedOn, id, title })
     .from(activityTable)
-    .where(and(isLiveActivity, eq(activityTable.completedOn, completedOn.value)))
+    .where(and(isLiveActivity, inArray(completedOn, [...new Set(dates)])))
     .all();
-  return activitiesOfDate.find((activity) => getTitleKey(activity.title) === titleKey)?.id ?? null;
+  const activitiesByDate = groupBy(activities, (activity) => activity.completedOn);
+
+  return items.map(({ fields }) => {
+    if (!fields?.title.value || !fields.completedOn.value) {
+      return null;
+    }
+    const titleKey = getTitleKey(fields.title.value);
+    const candidates = activitiesByDate.get(fields.completedOn.value) ?? [];
+    return candidates.find((activity) => getTitleKey(activity.title) === titleKey)?.id ?? null;
+  });
+}
+
+export function findPossibleDuplicateId(database: Database, staged: Staged): null | string {
+  return findPossibleDuplicateIds(database, [staged])[0] ?? null;
 }

@@ -1,6 +1,6 @@
 import { selectActivity } from '@/entities/activity/lib/queries';
 import type { Activity, ActivityDraft, ActivityFields } from '@/entities/activity/model';
-import { createActivity, deleteActivity } from '@/entities/activity/service';
+import { createActivity, deleteActivity, updateActivity } from '@/entities/activity/service';
 import { FreeLimitError } from '@/entities/entitlement/service';
 import { selectStaged } from '@/entities/staged/lib/queries';
 import type { Staged } from '@/entities/staged/model';
@@ -15,7 +15,9 @@ function fileReviewedItem(transaction: Transaction, id: string, draft: ActivityD
   if (staged === null) {
     throw new Error(`staged row (${id}) does not exist`);
   }
+  // An upgrade that arrives while the form is open files the item with the values as read.
   if (staged.activityId !== null) {
+    updateActivity(transaction, staged.activityId, draft);
     return staged.activityId;
   }
   const activityId = createActivity(transaction, draft);
@@ -37,12 +39,9 @@ export function saveReviewedItem({ store }: Runtime, id: string, draft: Activity
 }
 
 /** Returns the function that undoes the dismissal. */
-export function dismissItem(runtime: Runtime, staged: Staged): () => void {
-  runtime.store.write((transaction) => dismissStaged(transaction, staged));
-  return () => {
-    runtime.store.write((transaction) => restoreStaged(transaction, staged));
-    requestImportWork(runtime);
-  };
+export function dismissItem({ store }: Runtime, staged: Staged): () => void {
+  store.write((transaction) => dismissStaged(transaction, staged));
+  return () => store.write((transaction) => restoreStaged(transaction, staged));
 }
 
 /** Reads a duplicate's stored file for one more activity, as when a transcript lists several courses. */

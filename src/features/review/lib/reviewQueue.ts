@@ -4,7 +4,7 @@ import { selectActivities } from '@/entities/activity/lib/queries';
 import { activityTable, type LinkedActivity } from '@/entities/activity/model';
 import { importOrder, isAwaitingReview, selectStagedItems } from '@/entities/staged/lib/queries';
 import { type Staged, stagedTable } from '@/entities/staged/model';
-import { findPossibleDuplicateId } from '@/features/capture/lib/duplicates';
+import { findPossibleDuplicateIds } from '@/features/capture/lib/duplicates';
 import { isInSummary } from '@/features/capture/lib/importSummary';
 import type { Database } from '@/shared/services/database';
 
@@ -50,10 +50,11 @@ function selectFiledItems(database: Database): FiledItem[] {
 }
 
 export function selectReviewQueue(database: Database): ReviewQueue {
-  const items = selectStagedItems(database, isAwaitingReview).map((staged) => ({
+  const stagedItems = selectStagedItems(database, isAwaitingReview);
+  const duplicateIds = findPossibleDuplicateIds(database, stagedItems);
+  const items = stagedItems.map((staged, index) => ({
     staged,
-    isPossibleDuplicate:
-      staged.fields !== null && findPossibleDuplicateId(database, staged.fields) !== null,
+    isPossibleDuplicate: duplicateIds[index] !== null,
   }));
   return {
     doubtfulItems: items.filter(({ staged }) => staged.status === 'ready' && !staged.canAutoFile),

@@ -1,0 +1,107 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { logError } from '@/shared/lib/logError';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import type { PickedFile } from '@/shared/services/filePicker';
+import { ActionList } from '@/shared/ui/lists/ActionList';
+import { ListRow } from '@/shared/ui/lists/ListRow';
+import { StackScreen } from '@/shared/ui/screens/StackScreen';
+import { StateView } from '@/shared/ui/StateView';
+import { showToast } from '@/shared/ui/toast/toastStore';
+
+import { openImportedFiles } from '../lib/openImportedFiles';
+import { useCameraPermission } from '../lib/useCameraPermission';
+
+function reportPickerError(error: unknown): void {
+  logError(error);
+  showToast({ message: 'That couldn’t be opened. Try again, or choose another way to add it.' });
+}
+
+export function CaptureScreen() {
+  const runtime = useRuntime();
+  const { filePicker, linkOpener } = runtime.services;
+  const { source } = useLocalSearchParams<{ source?: string }>();
+  const { isDenied, requestPermission } = useCameraPermission();
+
+  const importSelection = (selection: Promise<PickedFile[]>) =>
+    selection.then(
+      (files) => openImportedFiles(runtime, files, { replacesScreen: true }),
+      reportPickerError,
+    );
+  const openCamera = () =>
+    importSelection(
+      requestPermission().then((isGranted) => (isGranted ? filePicker.capturePhoto() : [])),
+    );
+  const openLibrary = () => importSelection(filePicker.pickPhotos({ allowsMultiple: true }));
+  const openFiles = () =>
+    importSelection(filePicker.pickDocuments({ kind: 'certificate', allowsMultiple: true }));
+
+  const openRequestedCamera = useEffectEvent(() => {
+    // Clearing the parameter lets the same shortcut open the camera again.
+    router.setParams({ source: undefined });
+    void openCamera();
+  });
+  useEffect(() => {
+    if (source === 'camera') {
+      openRequestedCamera();
+    }
+  }, [source]);
+
+  return (
+    <StackScreen title="Add CE" leading="close">
+      {isDenied ? (
+        <StateView
+          isCompact
+          illustration="cameraDenied"
+          title="Camera access is off"
+          message="Turn it on in Settings to photograph a certificate. Library and Files still work."
+          primaryAction={{
+            label: 'Open Settings',
+            onPress: () => linkOpener.openAppSettings().catch(reportPickerError),
+          }}
+        />
+      ) : (
+        <StateView
+          illustration="reading"
+          title="Add a certificate"
+          message="We read the title, hours and date right on your phone. Choose several, and the clear ones file themselves."
+        />
+      )}
+      <ActionList>
+        {!isDenied && (
+          <ListRow
+            isEmphasized
+            icon="camera"
+            title="Camera"
+            subtitle="Photograph a paper certificate"
+            onPress={openCamera}
+          />
+        )}
+        <ListRow
+          isEmphasized
+          icon="photo"
+          title="Library"
+          subtitle="One or more photos or screenshots"
+          onPress={openLibrary}
+        />
+        <ListRow
+          isEmphasized
+          icon="directory"
+          title="Files"
+          subtitle="One or more PDFs"
+          onPress={openFiles}
+        />
+      </ActionList>
+      <ActionList>
+        <ListRow
+          isEmphasized
+          icon="edit"
+          title="Enter manually"
+          subtitle="Attach the certificate later"
+          onPress={() => router.replace('/activities/new')}
+        />
+      </ActionList>
+    </StackScreen>
+  );
+}
