@@ -4,15 +4,14 @@ import { describe, expect, it } from 'vitest';
 
 import type { Certificate } from '@/entities/certificate/model';
 import { createLinks, floridaCredential } from '@dev/testing/factories';
-import { addCredential, createTestRuntime } from '@dev/testing/testRuntime';
 import {
-  addActivityWithFile,
   createThumbnail,
-  exportTestTranscript,
   getCorrelation,
   readLuminances,
   readPageTexts,
-} from '@dev/testing/transcripts';
+} from '@dev/testing/pdfInspection';
+import { addCredential, createTestRuntime } from '@dev/testing/testRuntime';
+import { addActivityWithFile, exportTestTranscript } from '@dev/testing/transcripts';
 
 const LONG_EDGE_PX = 800;
 const FOOTER_HEIGHT_PT = 40;

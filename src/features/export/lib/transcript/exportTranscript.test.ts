@@ -1,8 +1,9 @@
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { createLinks, floridaCredential, texasCredential } from '@dev/testing/factories';
+import { readPageTexts } from '@dev/testing/pdfInspection';
 import { addActivity, addCredential, createTestRuntime, grantPro } from '@dev/testing/testRuntime';
-import { addActivityWithFile, exportTestTranscript, readPageTexts } from '@dev/testing/transcripts';
+import { addActivityWithFile, exportTestTranscript } from '@dev/testing/transcripts';
 
 async function createFloridaRuntime() {
   const runtime = await createTestRuntime();
