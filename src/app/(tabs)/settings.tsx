@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function SettingsRoute() {
-  return <Text role="heading">Settings</Text>;
-}
+export { SettingsScreen as default } from '@/features/settings/ui/SettingsScreen';

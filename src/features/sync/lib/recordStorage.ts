@@ -15,7 +15,7 @@ import { type CertificateRow, getLastUpdatedAt, type RecordSet } from './recordS
 const { localPath, retainUntil, ...certificateColumns } = getTableColumns(certificateTable);
 
 /** Leaves out certificates that only the review queue or Undo refers to. */
-function selectUsedCertificates(database: Database): CertificateRow[] {
+export function selectUsedCertificates(database: Database): CertificateRow[] {
   const usedIds = database.select({ id: activityTable.certificateId }).from(activityTable);
   return database
     .select(certificateColumns)

@@ -1,9 +1,11 @@
 import type { Settings } from '@/entities/settings/model';
-import { updateSettings } from '@/entities/settings/service';
+import { getSettings, updateSettings } from '@/entities/settings/service';
 import { ExpectedError } from '@/shared/lib/errorMessage';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import { SyncStoreError } from '@/shared/services/syncStore';
+import { showToast } from '@/shared/ui/toast/toastStore';
 
+import { getProblemMessage } from './syncMessages';
 import { runSync } from './syncScheduler';
 import { getSyncWorker } from './syncWorker';
 
@@ -33,6 +35,15 @@ export async function enableSync(runtime: Runtime): Promise<void> {
   if (await runtime.services.syncStore.requestAccess()) {
     await updateSettings(runtime, { syncOn: true, syncState: 'pending', syncProblem: null });
     await runSync(runtime);
+  }
+}
+
+/** A sync that the user asked for: unlike an automatic one, it reports a problem every time. */
+export async function retrySync(runtime: Runtime): Promise<void> {
+  await runSync(runtime);
+  const { syncProblem } = getSettings(runtime);
+  if (syncProblem !== null) {
+    showToast({ message: getProblemMessage(syncProblem, runtime.services.syncStore.kind) });
   }
 }
 

@@ -1,0 +1,73 @@
+import type { Page } from '@playwright/test';
+
+import {
+  captureScreen,
+  expect,
+  openApp,
+  openTab,
+  pickFiles,
+  receiveSharedFile,
+  reloadApp,
+  setDevOption,
+  test,
+} from '../support';
+
+const getButton = (page: Page, name: string) => page.getByRole('button', { name });
+
+test('settings and privacy', async ({ page }) => {
+  await openApp(page, { route: '/settings', scenario: 'sample', tier: 'free' });
+  await captureScreen(page, 'settings');
+
+  await getButton(page, 'Privacy').click();
+  await captureScreen(page, 'settings-privacy');
+});
+
+test('sync states', async ({ page }) => {
+  await openApp(page, { route: '/settings/sync', scenario: 'sample' });
+  await captureScreen(page, 'sync-off');
+
+  await page.getByRole('switch', { name: 'Sync with iCloud' }).click();
+  await expect(page.getByRole('heading', { name: 'Up to date' })).toBeVisible();
+  await captureScreen(page, 'sync-up-to-date');
+
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Dashboard');
+  await captureScreen(page, 'sync-chip');
+
+  await getButton(page, 'Up to date').click();
+  await setDevOption(page, 'Network', 'Offline');
+  await getButton(page, 'Sync now').click();
+  await captureScreen(page, 'sync-pending');
+
+  await setDevOption(page, 'Sync storage', 'Refusing');
+  await setDevOption(page, 'Network', 'Online');
+  await captureScreen(page, 'sync-error');
+
+  await reloadApp(page, '/settings');
+  await captureScreen(page, 'settings-sync-error');
+
+  await getButton(page, 'Delete all data').click();
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await captureScreen(page, 'settings-delete');
+});
+
+test('backup and restore', async ({ page }) => {
+  await openApp(page, { route: '/settings/backup', scenario: 'sample' });
+  await captureScreen(page, 'backup');
+
+  const backupPath = await (await receiveSharedFile(page, getButton(page, 'Create backup'))).path();
+  await captureScreen(page, 'backup-shared');
+
+  await openApp(page, { route: '/settings/backup' });
+  await captureScreen(page, 'backup-empty');
+
+  await pickFiles(page, getButton(page, 'Choose a backup'), ['acceptance/clean-1.pdf']);
+  await captureScreen(page, 'restore-refused');
+
+  await pickFiles(page, getButton(page, 'Choose a backup'), [backupPath]);
+  await captureScreen(page, 'restore-preview');
+
+  await page.getByRole('button', { name: 'Restore', exact: true }).click();
+  await expect(page.getByText('Restore finished')).toBeVisible();
+  await captureScreen(page, 'restore-finished');
+});

@@ -1,0 +1,1 @@
+export { DeleteAllDataScreen as default } from '@/features/settings/ui/DeleteAllDataScreen';

@@ -1,0 +1,72 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { countActivities } from '@/entities/activity/lib/queries';
+import { countCredentials } from '@/entities/credential/lib/queries';
+import { useSetting } from '@/entities/settings/lib/useSetting';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
+import type { Database } from '@/shared/services/database';
+import { Button } from '@/shared/ui/Button';
+import { StackScreen } from '@/shared/ui/screens/StackScreen';
+
+import { dismissBackupTask, getBackupTaskStore, pickBackup, shareBackup } from '../lib/backupTask';
+import { describeLastBackup } from '../lib/backupText';
+import { BackupTaskStatus } from './BackupTaskStatus';
+import { OperationCard } from './OperationCard';
+import { RestorePreviewView } from './RestorePreviewView';
+
+const selectHasRecords = (database: Database) =>
+  countCredentials(database) + countActivities(database) > 0;
+
+export function BackupScreen() {
+  const runtime = useRuntime();
+  const task = useStore(getBackupTaskStore(runtime));
+  const lastBackupAt = useSetting('lastBackupAt');
+  const hasRecords = useRecordQuery(selectHasRecords);
+  const isRunning = task.status === 'running';
+  useEffect(() => () => dismissBackupTask(runtime), [runtime]);
+
+  if (task.status === 'previewing') {
+    return (
+      <StackScreen title="Restore" onBack={() => dismissBackupTask(runtime)}>
+        <RestorePreviewView preview={task.preview} />
+      </StackScreen>
+    );
+  }
+
+  return (
+    // The key returns the scroll position to the top, where the status is.
+    <StackScreen key={task.status} title="Backup">
+      <BackupTaskStatus task={task} />
+      {hasRecords && (
+        <OperationCard
+          icon="archive"
+          title="Back up"
+          subtitle={describeLastBackup(lastBackupAt)}
+          description="One file with your licenses, CE records and original certificates. Anyone who has it can read it, so save it somewhere private. Certificates still waiting for review aren’t included."
+        >
+          <Button
+            label="Create backup"
+            icon="share"
+            isDisabled={isRunning}
+            onPress={() => shareBackup(runtime)}
+          />
+        </OperationCard>
+      )}
+      <OperationCard
+        icon="history"
+        title="Restore"
+        subtitle="From an iPhone or Android backup"
+        description="Adds a backup’s records to this phone and keeps anything newer. You’ll see what changes before it starts."
+      >
+        <Button
+          label="Choose a backup"
+          variant={hasRecords ? 'tonal' : 'primary'}
+          isDisabled={isRunning}
+          onPress={() => pickBackup(runtime)}
+        />
+      </OperationCard>
+    </StackScreen>
+  );
+}
