@@ -6,9 +6,9 @@ import {
   type RenderedImage,
 } from '@/shared/services/documentReader';
 
+import { recognizeLines } from './ocr/recognizeLines';
 import { readPdfPageText } from './pdfPageText';
 import type { ReaderHost } from './readerHost';
-import { recognizePixels } from './recognizePixels';
 
 const PAGE_JPEG_QUALITY = 0.9;
 
@@ -95,7 +95,7 @@ export function createDocumentReader(host: ReaderHost): DocumentReader {
     async recognizeText(imageUri) {
       const canvas = await drawImage(imageUri, Infinity);
       const pixels = getContext(canvas).getImageData(0, 0, canvas.width, canvas.height);
-      return recognizePixels(await host.getOcrWorker(), pixels);
+      return recognizeLines(await host.getOcrWorker(), pixels);
     },
   };
 }

@@ -6,13 +6,14 @@ import { extractCategory } from './fields/category';
 import { extractCompletedOn } from './fields/completedOn';
 import { isCourseList } from './fields/courseList';
 import { findCreditMentions } from './fields/creditMentions';
+import { findDocumentDoubts } from './fields/documentKind';
 import { extractHours } from './fields/hours';
 import { extractProvider, indexKnownProviders } from './fields/provider';
 import { findProviderMentions } from './fields/providerMentions';
 import { chooseTitle } from './fields/title';
 import { buildPage } from './layout/buildPage';
 import type { PageContent } from './layout/page';
-import { createField, createMissingField } from './scoring';
+import { createField, createMissingField, limitField } from './scoring';
 
 export interface ExtractionContext {
   today: CalendarDate;
@@ -39,11 +40,7 @@ export function extractPageFields(
       provider,
       hours: createMissingField(SEVERAL_COURSES),
       completedOn: createMissingField(SEVERAL_COURSES),
-      category: extractCategory(page, undefined, {
-        field: createMissingField(''),
-        categorySplit: [],
-        creditCategories: [],
-      }),
+      category: extractCategory(page, undefined),
       categorySplit: [],
     };
   }
@@ -52,8 +49,11 @@ export function extractPageFields(
     title: title ? createField(page, title) : createMissingField('No title found'),
     provider,
     hours: hours.field,
-    completedOn: extractCompletedOn(page, page.dateMentions, context.today),
-    category: extractCategory(page, title, hours),
-    categorySplit: hours.categorySplit,
+    completedOn: limitField(
+      extractCompletedOn(page, page.dateMentions, context.today),
+      findDocumentDoubts(page),
+    ),
+    category: extractCategory(page, title, hours.topics),
+    categorySplit: hours.topics?.categorySplit ?? [],
   };
 }

@@ -1,202 +1,149 @@
-import { findCaption, findLineAbove, findRowLines, isWithinGap } from '../layout/neighbors';
+import { maskSpans } from '../layout/maskSpans';
 import {
   getLineAt,
   getMatchSpan,
   getTextAfter,
   getTextBefore,
-  type Line,
   type Page,
   type Span,
 } from '../layout/page';
 import { NUMBER, parseNumber } from '../vocabulary/numbers';
 import { compileTerms, joinTerms } from '../vocabulary/terms';
-import { findPrintedTopics, GENERAL_CREDIT_TYPE } from '../vocabulary/topics';
-import { UNIT_WORD } from '../vocabulary/units';
+import { isCreditType } from '../vocabulary/topics';
+import { isUnitLabel, UNIT_WORD } from '../vocabulary/units';
+import { type AmountCaption, createCaptionFinder } from './amountCaptions';
 
 /** A number that measures credit or time, with the wording around it. */
 export interface Amount extends Span {
   quantity: number;
-  /** The words before the number, back to the previous number, or its caption. */
+  /** The words between the previous number and this one, or its caption and a colon. */
   lead: string;
   /** The unit with its qualifiers, or the label that names the unit. */
   unitText: string;
-  /** The words after the unit, up to the next number or clause. */
-  tail: string;
+  /** The rest of the sentence. */
+  textAfter: string;
   /** The other cells of the number's table row. */
   rowTexts: string[];
-  form: 'duration' | 'labeled' | 'range' | 'share' | 'withUnit';
+  /** A `share` has a credit type but no unit: "1.5 ethics". */
+  form: 'duration' | 'labeled' | 'share' | 'withUnit';
+  isRange: boolean;
 }
 
+/** Captures the number and the upper end of a range, and skips a repetition such as "two (2)". */
 const NUMBER_PATTERN = new RegExp(
-  String.raw`(?<![\w.,/#$]|[\w][-–:](?=\d)(?<![A-Za-z]:))(${NUMBER})(?: \((${NUMBER})\))?(?: ?(?:[-–]|to) ?(${NUMBER}))?(?![\d%/]|[.,:-]\d|st\b|nd\b|rd\b|th\b)`,
+  String.raw`(?<![\w.,/#$]|\w-|\d[–:])(?!0\d)(${NUMBER})(?: \(${NUMBER}\))?(?: ?(?:[-–]|to) ?(${NUMBER}))?(?![\d%/]|[.,:-]\d|(?:st|nd|rd|th)\b)`,
   'gi',
 );
 const STOP_WORD = joinTerms`
-  years?, months?, weeks?, days?, to, the, for, on, is, are, was, has, at, by, with, from, an?, per, this, that, am, pm`;
+  years?, months?, weeks?, days?, to, the, for, on, is, are, was, has, at, by, with, from, an?, per,
+  this, that, am, pm, which`;
 const UNIT_PHRASE = new RegExp(
-  String.raw`^\)?[ -]?((?:(?!${STOP_WORD} )[A-Za-z(][A-Za-z/&™®.'’()-]* ){0,7}?\(?(?:[A-Za-z]+[/-])?${UNIT_WORD}(?:[ /-]${UNIT_WORD}){0,3})(?:\(s\))?(?:TM)?(?![A-Za-z])`,
+  String.raw`^\)?[ -]?((?:(?!${STOP_WORD} )[A-Za-z(&][A-Za-z/&™®.'’()+-]* ){0,7}?\(?(?:[A-Za-z]+[/-])?${UNIT_WORD}(?:[ /-]${UNIT_WORD}){0,3})(?:\(s\))?(?:TM)?(?![A-Za-z])`,
   'i',
 );
-const MINUTES_PART = /^\.?,? ?(?:and )?(\d{1,2}) ?(?:minutes?|mins?|m)\b/i;
-const COMPACT_DURATION =
-  /\b(\d{1,2}) ?h(?:rs?)? ?(\d{1,2}) ?m(?:ins?)?\b|(?<=(?:duration|length|time):? )(\d{1,2}):(\d\d)\b(?! ?[ap]\.?m| ?[-–])|(?<=(?:duration|length|time):? )()(\d{2,3}) ?m\b/gi;
-const UNIT_LABEL = compileTerms`${UNIT_WORD}, duration, length`;
-const NOT_AN_AMOUNT_LABEL = compileTerms`
-  no, number(?! of), id, code, level, type, category(?! I), score, grade, page, provider, licen[sc]e, room, date,
-  part, module, session(?! length| hours), unit(?=\W*$)(?<!(?:credit|education) unit), version, step, track, per, suite`;
-const INDEX_WORD =
-  /\b(?:no\.?|number|id|#|level|part|module|unit|session|day|page|of|type|tier|phase|grade|step|title|act|section|rule|chapter|standard|suite|room) $/i;
-const CLAUSE_BREAK = /[\d,;:~]|\b(?:includ|of which|and (?:is|has)\b|for |on |by |from |toward)/i;
-const MAX_LABEL_LENGTH = 60;
+/** "1 hour 45 minutes", "1h 45m", and "1:45" or "42 m" after a label such as "Duration". */
+const DURATION = new RegExp(
+  joinTerms`
+    \b(\d{1,2}) ?h(?:(?:ou)?rs?)?\.?,? ?(?:and )?(\d{1,2}) ?m(?:in(?:ute)?s?)?\b,
+    (?<=(?:duration|length|time|hours):?\s)(\d{1,2}):(\d\d)(?::\d\d)?\b(?! ?[ap]\.?m| ?[-–]| to),
+    (?<=(?:duration|length|time):?\s)()(\d{2,3}) ?m\b`,
+  'gi',
+);
+/** Precedes a number that identifies something. */
+const INDEX_WORD = compileTerms`
+  (?:no\.?|number|id|level|part|module|unit|session|day|page|type|tier|phase|grade|step|title|act|section|rule|chapter|standard|suite|room|domain) $`;
+const LABEL_END = compileTerms`(?:${UNIT_WORD}|earned|awarded|claimed|completed|total)$, \w+\W{0,3}[:=–—-]$, \w+[)™]$`;
+const PART_LEAD = compileTerms`(?:including|includes|of which|of these|with|and)\W*$`;
+const NEXT_LABEL_END = /^[A-Za-z ]{0,12}: ?[\d.]/;
+const MAX_CELL_LENGTH = 60;
+const NO_CAPTION: AmountCaption = { text: '', hasUnit: false, rowTexts: [] };
 
-const isUnitLabel = (text: string) =>
-  text.length <= MAX_LABEL_LENGTH &&
-  UNIT_LABEL.test(text) &&
-  !NOT_AN_AMOUNT_LABEL.test(text) &&
-  !/\d/.test(text);
+const getLead = (page: Page, offset: number, text: string) =>
+  getTextBefore(page, offset, text)
+    .split(/\d[\d.]*|~+/)
+    .at(-1)!;
 
-const isCreditType = (text: string) =>
-  text.length <= MAX_LABEL_LENGTH &&
-  !/\d/.test(text) &&
-  (/^total\W*$/i.test(text) ||
-    GENERAL_CREDIT_TYPE.test(text) ||
-    findPrintedTopics(text).length > 0);
+const getLastWords = (text: string, wordCount: number) =>
+  text.split(' ').slice(-wordCount).join(' ');
 
-/** Returns the words since the previous number. */
-const getLead = (textBefore: string) => textBefore.split(/\d[\d.]*|~+/).at(-1)!;
+function findDurations(page: Page, text: string): Amount[] {
+  return [...text.matchAll(DURATION)].map((match) => {
+    const span = getMatchSpan(match);
+    const parts = match.slice(1).filter((part) => part !== undefined);
+    const [hours = 0, minutes = 0] = parts.map(Number);
+    return {
+      ...span,
+      quantity: hours + minutes / 60,
+      lead: getLead(page, span.start, text),
+      unitText: 'hours',
+      textAfter: getTextAfter(page, span.end, text),
+      rowTexts: [],
+      form: 'duration',
+      isRange: false,
+    };
+  });
+}
 
-/** Returns the header of the column of numbers that holds `line`. */
-function findColumnHeader(page: Page, line: Line, headers: Map<Line, Line | undefined>) {
-  const above = findLineAbove(page, line);
-  if (!above || !isWithinGap(above, line, 4)) {
+type UnitReading = Pick<Amount, 'form' | 'textAfter' | 'unitText'>;
+
+function readUnitAfter(textAfter: string): UnitReading | undefined {
+  const match = UNIT_PHRASE.exec(textAfter);
+  const rest = textAfter.slice(match?.[0].length);
+  if (!match || NEXT_LABEL_END.test(rest)) {
     return undefined;
   }
-  return headers.get(above);
+  const isAdjective = /^-(?:hour|hr|minute)/i.test(textAfter);
+  return { form: isAdjective ? 'duration' : 'withUnit', unitText: match[1]!, textAfter: rest };
+}
+
+function readUnitBefore(
+  numberText: string,
+  lead: string,
+  textAfter: string,
+  caption: AmountCaption,
+): UnitReading | undefined {
+  const label = getLastWords(
+    lead
+      .split(/[,;]|\)(?= \w)/)
+      .at(-1)!
+      .trim(),
+    7,
+  );
+  const isWord = /^[a-z]/i.test(numberText);
+  if (
+    /^(?:-?[A-Za-z]| (?:years?|months?|weeks?|days?)\b)/i.test(textAfter) ||
+    (isWord && /\w/.test(textAfter))
+  ) {
+    return undefined;
+  }
+  if (caption.hasUnit || (isUnitLabel(label) && LABEL_END.test(label))) {
+    return { form: 'labeled', unitText: caption.hasUnit ? caption.text : label, textAfter };
+  }
+  const hasTypeBefore = caption.text !== '' || (/[:(–—-]$/.test(label) && isCreditType(label));
+  const hasTypeAfter =
+    (numberText.includes('.') || PART_LEAD.test(lead) || /^ of which/.test(textAfter)) &&
+    isCreditType(textAfter.split(/[\d,;]/)[0]!.slice(0, MAX_CELL_LENGTH));
+  return hasTypeBefore || hasTypeAfter ? { form: 'share', unitText: '', textAfter } : undefined;
 }
 
 /** Finds each amount of credit or time in `text`, which is `page.text` with its decoys masked. */
 export function findAmounts(page: Page, text: string): Amount[] {
-  const getText = (line: Line) => text.slice(line.start, line.end);
-  const isCaption = (line: Line) => isUnitLabel(getText(line));
-  const columnHeaders = new Map<Line, Line | undefined>();
-
-  function readCell(line: Line) {
-    const rowLines = findRowLines(page, line);
-    const rowTexts = rowLines.map(getText).filter((cell) => !/^[\d.]+$/.test(cell));
-    const left = rowLines.findLast((other) => other.left < line.left);
-    const caption = findCaption(page, line, isCaption);
-    const above = findLineAbove(page, line);
-    const header =
-      findColumnHeader(page, line, columnHeaders) ??
-      (above && isCaption(above) && isWithinGap(above, line, 3) && !left?.isLabel
-        ? above
-        : undefined);
-    const isOwnedByLeft =
-      left !== undefined &&
-      left !== caption &&
-      (left.isLabel || left.text.endsWith(':')) &&
-      !isCreditType(getText(left));
-    const unitLine =
-      caption === left && caption ? caption : isOwnedByLeft ? undefined : (caption ?? header);
-    const typeLine = unitLine ?? findCaption(page, line, (other) => isCreditType(getText(other)));
-    const isColumn = unitLine !== undefined && unitLine !== left && unitLine.top < line.top;
-    columnHeaders.set(line, isColumn ? unitLine : header);
-    const isTableRow = isColumn && rowLines.length > 0;
-    return { unitLine, typeLine, rowTexts: isTableRow || unitLine === undefined ? rowTexts : [] };
-  }
-
-  const durations = [...text.matchAll(COMPACT_DURATION)].map((match): Amount => {
-    const [hours = 0, minutes = 0] = match
-      .slice(1)
-      .filter((part) => part !== undefined)
-      .map(Number);
-    const lead = getLead(getTextBefore(page, match.index, text));
-    const quantity = hours + minutes / 60;
-    return {
-      ...getMatchSpan(match),
-      quantity,
-      lead,
-      unitText: 'hours',
-      tail: '',
-      rowTexts: [],
-      form: 'duration',
-    };
-  });
-  const amounts = [...durations];
-  let consumedEnd = 0;
-
-  for (const match of text.matchAll(NUMBER_PATTERN)) {
+  const durations = findDurations(page, text);
+  const findCaption = createCaptionFinder(page, text);
+  const quantities = [...maskSpans(text, durations).matchAll(NUMBER_PATTERN)].flatMap((match) => {
     const span = getMatchSpan(match);
-    if (
-      span.start < consumedEnd ||
-      durations.some(({ start, end }) => span.start >= start && span.start < end)
-    ) {
-      continue;
-    }
     const line = getLineAt(page, span.start);
+    const isCell = span.start - line.start <= 1 && line.text.length < MAX_CELL_LENGTH;
+    const caption = isCell ? findCaption(line) : NO_CAPTION;
+    const lead = caption.text === '' ? getLead(page, span.start, text) : `${caption.text}:`;
     const textAfter = getTextAfter(page, span.end, text);
-    const lead = getLead(getTextBefore(page, span.start, text));
-    const unitMatch = UNIT_PHRASE.exec(textAfter);
-    const afterUnit = textAfter.slice(unitMatch?.[0].length ?? 0);
-    const startsLine = /^[^A-Za-z\d]{0,3}$/.test(text.slice(line.start, span.start));
-    const cell = startsLine && line.text.length < 60 ? readCell(line) : undefined;
-    const caption = cell?.typeLine ? getText(cell.typeLine) : '';
-    const label = lead
-      .split(/[,;]|\)(?= \w)/)
-      .at(-1)!
-      .trim();
-    const isDigits = /\d/.test(match[0]) || /[½¼¾]/.test(match[0]);
-    const base = {
-      ...span,
-      quantity: parseNumber(match[1]!),
-      lead: startsLine && caption ? `${caption}:` : lead,
-      tail: afterUnit.split(CLAUSE_BREAK)[0]!,
-      rowTexts: cell?.rowTexts ?? [],
-    };
-    const isNextLabel = /^[A-Za-z ]{0,12}: ?[\d.]/.test(afterUnit);
-    const minutes = /^h/i.test(unitMatch?.[1] ?? '') ? MINUTES_PART.exec(afterUnit) : null;
-    if (
-      INDEX_WORD.test(lead) &&
-      !/(?:total|maximum|minimum|award|max\.?|sum|completion|consist\w+|credit|value) of $/i.test(
-        lead,
-      )
-    ) {
-      continue;
+    const reading = readUnitAfter(textAfter) ?? readUnitBefore(match[0], lead, textAfter, caption);
+    if (!reading || INDEX_WORD.test(lead)) {
+      return [];
     }
-    if (unitMatch && minutes) {
-      consumedEnd = span.end + unitMatch[0].length + minutes[0].length;
-      amounts.push({
-        ...base,
-        quantity: base.quantity + Number(minutes[1]) / 60,
-        unitText: 'hours',
-        form: 'duration',
-      });
-    } else if (unitMatch && !isNextLabel) {
-      const isAdjective = textAfter.startsWith('-');
-      const form = match[3] ? 'range' : isAdjective ? 'duration' : 'withUnit';
-      amounts.push({ ...base, unitText: unitMatch[1]!, form });
-    } else if (!isDigits && !cell?.unitLine && !label.endsWith(':')) {
-      continue;
-    } else if (cell?.unitLine) {
-      amounts.push({ ...base, unitText: caption, form: match[3] ? 'range' : 'labeled' });
-    } else if (
-      isUnitLabel(label.split(' ').slice(-7).join(' ')) &&
-      /(?:[:=)™–—-]|hours?|credits?|\b[A-Z]{2,5}s?|earned|awarded|claimed|completed|units)$/i.test(
-        label,
-      )
-    ) {
-      amounts.push({
-        ...base,
-        unitText: label.split(' ').slice(-7).join(' '),
-        form: match[3] ? 'range' : 'labeled',
-      });
-    } else if (
-      caption ||
-      (/[:(–—-]$/.test(label) && isCreditType(label)) ||
-      isCreditType(base.tail.split(' ').slice(0, 7).join(' '))
-    ) {
-      amounts.push({ ...base, unitText: '', form: 'share' });
-    }
-  }
-  return amounts.sort((first, second) => first.start - second.start);
+    const quantity = parseNumber(match[1]!);
+    const isRange = match[2] !== undefined;
+    return { ...span, ...reading, quantity, lead, isRange, rowTexts: caption.rowTexts };
+  });
+  return [...durations, ...quantities].sort((first, second) => first.start - second.start);
 }

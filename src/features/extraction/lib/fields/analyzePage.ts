@@ -7,11 +7,15 @@ import { findHolderLine } from './holder';
 export interface AnalyzedPage extends Page {
   labeledValues: LabeledValue[];
   dateMentions: DateMention[];
+  /** The offset of each of `dateMentions`. */
+  dateStarts: Set<number>;
   holderLine: Line | undefined;
 }
 
 export function analyzePage(page: Page): AnalyzedPage {
   const labeledValues = findLabeledValues(page);
   const holderLine = findHolderLine(page, labeledValues);
-  return { ...page, labeledValues, holderLine, dateMentions: findDateMentions(page.text) };
+  const dateMentions = findDateMentions(page.text);
+  const dateStarts = new Set(dateMentions.map(({ start }) => start));
+  return { ...page, labeledValues, holderLine, dateMentions, dateStarts };
 }

@@ -14,7 +14,7 @@ import { CATEGORY_LABEL } from '../vocabulary/labels';
 import { joinTerms } from '../vocabulary/terms';
 import { findHintedTopics, findPlainTopics, findPrintedTopics } from '../vocabulary/topics';
 import type { AnalyzedPage } from './analyzePage';
-import type { HoursResult } from './hours';
+import type { CreditTopics } from './hours';
 
 const EVIDENCE = {
   printed: { score: 0.95 },
@@ -82,16 +82,18 @@ const createGeneralField = (evidence: Evidence) =>
 export function extractCategory(
   page: AnalyzedPage,
   title: Candidate<string> | undefined,
-  { categorySplit, creditCategories, hoursSpan }: HoursResult,
+  creditTopics?: CreditTopics,
 ): StagedField<CategoryId> {
-  if (categorySplit.length > 0) {
+  if (creditTopics?.isSplit) {
     return createGeneralField(EVIDENCE.split);
   }
   const labeledSpans = page.labeledValues.filter(
     (value) => CATEGORY_LABEL.test(value.label) && !(title && hasOverlap(value, title)),
   );
   const printedCandidates = [
-    ...(hoursSpan ? createCandidates(creditCategories, hoursSpan, EVIDENCE.printed) : []),
+    ...(creditTopics
+      ? createCandidates(creditTopics.categories, creditTopics.span, EVIDENCE.printed)
+      : []),
     ...proposePrintedCategories(page, labeledSpans),
   ];
   const titleCandidates = title ? proposeTitleCategories(title) : [];

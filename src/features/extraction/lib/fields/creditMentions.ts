@@ -1,72 +1,98 @@
 import { type CategoryId, GENERAL_CATEGORY } from '@/entities/category/model';
 
-import { getLineAt, getTextAfter, getTextBefore, type Span } from '../layout/page';
-import { compileTerms } from '../vocabulary/terms';
+import { maskSpans } from '../layout/maskSpans';
+import { getLineAt, getTextBefore, type Page, type Span } from '../layout/page';
+import { compileTerms, joinTerms } from '../vocabulary/terms';
 import { findPrintedTopics, GENERAL_CREDIT_TYPE } from '../vocabulary/topics';
 import { getUnit, type Unit } from '../vocabulary/units';
 import { type Amount, findAmounts } from './amounts';
 import type { AnalyzedPage } from './analyzePage';
-import { maskSpans } from './dateMentions';
 
 export type CreditRole = 'designated' | 'duration' | 'earned' | 'maximum' | 'offered' | 'stated';
 
-export interface CreditMention extends Span {
-  quantity: number;
+export interface CreditMention extends Pick<Amount, 'form' | 'isRange' | 'quantity'>, Span {
   unit: Unit;
   role: CreditRole;
-  form: Amount['form'];
   isTotal: boolean;
+  isTableRow: boolean;
   /** Whether the wording says that this amount is a part of another. */
   isPart: boolean;
   /** The credit types that the wording names; more than one for "ethics and professionalism". */
   categories: CategoryId[];
 }
 
-/** The first pattern that matches the wording before an amount decides its role. */
+/** The first pattern that matches the wording around an amount decides its role. */
 const ROLE_CUES: [CreditRole, RegExp][] = [
   [
     'maximum',
-    compileTerms`max(?:imum)?, up to, not to exceed, as many as, no more than, available, possible, eligible to (?:earn|claim|receive), may (?:earn|claim|receive)`,
+    compileTerms`
+      max(?:imum)?, up to, not to exceed, as many as, no more than, available, possible,
+      (?:eligible to|may|can) (?:earn|claim|receive)`,
   ],
-  ['designated', compileTerms`designat(?:ed|es)`],
   [
     'duration',
-    compileTerms`duration, length, (?:running|run|learning|viewing|seat|total|estimated) time, time spent, runtime, lasting`,
+    compileTerms`
+      duration, length, (?:running|run|learning|viewing|seat|total|estimated) time, time spent, runtime, lasting`,
   ],
   [
     'earned',
-    compileTerms`earn(?:ed|ing|s), award(?:ed|ing|s)?, claim(?:ed|ing|s)?, granted, received, attended, credited, (?:hours|credits) completed`,
+    compileTerms`
+      earn(?:ed|ing|s), award(?:ed|ing|s)?, claim(?:ed|ing|s)?, granted, received, credited,
+      (?:hours|credits) (?:completed|attended), attended(?=\W*$)`,
   ],
+  ['designated', compileTerms`designat(?:ed|es)`],
   [
     'offered',
-    compileTerms`approved, accredited, certified for, qualifies, provides, offer(?:s|ed), acceptable, eligible, worth, scheduled`,
+    compileTerms`
+      approved, accredited, certified for, qualifies, provides, offer(?:s|ed), acceptable, eligible, worth, scheduled`,
   ],
 ];
 
 /** Wording that defines a unit or states a rule, and awards nothing. */
 const DEFINITION_BEFORE = compileTerms`
-  (?:based (?:up)?on|basis of|equals?|equal to|defined as|per|each|every|within|every|at least|minimum of|open|allow|counts?(?: as)?|uses?|requires?|required to (?:complete|earn)|must (?:complete|earn|obtain)|toward(?:s)?(?: the| your| a)?|of the)(?: an?)? $,
-  (?:hour|credit|ceu|unit|pdh|pdu|minutes)s?\)? (?:=|is|equals?|represents) (?:equivalent to )?$, (?:required|remaining|to date|cumulative)\W*$`;
-const DEFINITION_AFTER =
-  /^\)? ?(?:=|equals?\b|is (?:equal|equivalent|defined|based|awarded (?:for|per))|represents|per\b|for (?:each|every)\b|each\b|every\b|(?:credit |contact )?hours?\b|requirement|required|of the\b.{0,30}requir|basis|states?\b|jurisdiction)/i;
-const CONJUNCTION_ONLY = /^[^\d]{0,50}(?:\band|\bor|[/(=]) ?$/i;
+  (?:based (?:up)?on|basis of|equals?|equal to|defined as|per|each|every|within|at least|minimum of|open|allow|uses?|requires?|must (?:complete|earn|obtain)|towards?(?: the| your)?)(?: an?)? $,
+  (?:\b(?:1|one|a|each) (?:\w+ ){0,2}|0?\.1 )(?:hour|credit|ceu|unit|pdh|pdu)s?\)? (?:=|is|represents|counts as) (?:equivalent to )?$,
+  (?:required|remaining|to date|cumulative)\W*$`;
+const DEFINITION_AFTER = new RegExp(
+  String.raw`^\)? ?${joinTerms`
+    equals?, is (?:equal|equivalent|defined|based|awarded (?:for|per)), represents, per, for (?:each|every), each, every,
+    a (?:day|year), requirement, required, basis, states?, jurisdictions?`}\b`,
+  'i',
+);
+const MINUTE_HOUR = /^minutes?[ -](?:credit |contact )?hour/i;
+const CLAUSE_BREAK =
+  /[\d,;:~]|\b(?:includ|and (?:is|has)\b|for (?:the|its|compl|attend|partic|success)|on |by |from )/i;
+const LIST_CONTINUATION = /(?:\band|\bor|[/(=]) ?$/i;
 const PART_CUE = compileTerms`includ(?:es|ing|ed), of (?:which|these|this|that|those), inclusive`;
 const UNCHECKED_BOX = /(?:[☐□○◯]|\[ ?\])[^☒☑✓✔]*$/;
-const CREDIT_CATEGORY_DIGIT =
-  /(?<=\b(?:category|cat\.?) ?)[12](?:-?[AB]\b|(?![\d.]))|(?<=\bAOA )[12]-?[AB]\b/gi;
+/** The digit in the name of a credit, as in "AMA PRA Category 1" and "AOA 1-A". */
+const CREDIT_NAME_DIGIT =
+  /(?<=\b(?:category|cat\.?) ?)[12](?:-?[AB]\b|(?!\.?\d))|(?<=\bAOA )[12]-?[AB]\b/gi;
 
-function findCategories({ lead, unitText, tail, rowTexts }: Amount): CategoryId[] {
+const getClause = (amount: Amount) => amount.textAfter.split(CLAUSE_BREAK)[0]!;
+
+function isDefinition(page: Page, text: string, amount: Amount): boolean {
+  const { quantity, unitText, textAfter, form } = amount;
+  const hasOwnUnit = form === 'withUnit' || form === 'duration';
+  const definesUnit = /^\)? ?=/.test(textAfter) && [0.1, 1, 10, 50, 60].includes(quantity);
+  return (
+    DEFINITION_BEFORE.test(getTextBefore(page, amount.start, text).slice(-40)) ||
+    (hasOwnUnit && (DEFINITION_AFTER.test(textAfter) || definesUnit)) ||
+    MINUTE_HOUR.test(unitText)
+  );
+}
+
+function findCategories(amount: Amount): CategoryId[] {
+  const { lead, unitText, rowTexts } = amount;
   const label = /[:(–—-] ?$/.test(lead) ? lead.split(/[,;]/).at(-1)!.slice(-60) : '';
-  const texts = [
-    unitText,
-    tail,
-    label,
-    ...rowTexts.filter((text) => text.length < 40 && text.split(' ').length <= 4),
-  ];
-  for (const text of texts.filter((candidate) => /[a-z]{2}/i.test(candidate))) {
+  const shortCells = rowTexts.filter((text) => text.split(' ').length <= 4);
+  for (const text of [unitText, getClause(amount), label, ...shortCells]) {
     const categories = findPrintedTopics(text);
-    if (categories.length > 0 || GENERAL_CREDIT_TYPE.test(text)) {
-      return categories.length > 0 ? categories : [GENERAL_CATEGORY];
+    if (categories.length > 0) {
+      return categories;
+    }
+    if (GENERAL_CREDIT_TYPE.test(text)) {
+      return [GENERAL_CATEGORY];
     }
   }
   return [];
@@ -74,52 +100,49 @@ function findCategories({ lead, unitText, tail, rowTexts }: Amount): CategoryId[
 
 function getRole(amount: Amount, unit: Unit, previous?: CreditMention): CreditRole {
   const lead = amount.lead.slice(-70);
-  const wording = `${lead} ${amount.unitText} ${amount.tail.split(' ').slice(0, 3).join(' ')}`;
-  const role = ROLE_CUES.find(([, pattern]) => pattern.test(wording))?.[0];
+  const textAfter = `${amount.unitText} ${getClause(amount).split(' ', 3).join(' ')}`;
+  const role = ROLE_CUES.find(([, pattern]) => pattern.test(lead) || pattern.test(textAfter))?.[0];
   const isTime = amount.form === 'duration' || unit === 'minute';
-  if (isTime && role !== 'maximum' && !/credit/i.test(wording)) {
+  if (isTime && role !== 'maximum' && !/credit/i.test(lead + amount.unitText)) {
     return 'duration';
   }
-  const continuesList = previous && amount.start - previous.end < 60 && CONJUNCTION_ONLY.test(lead);
+  const continuesList =
+    previous && amount.start - previous.end < 60 && LIST_CONTINUATION.test(lead);
   return role ?? (continuesList ? previous.role : 'stated');
 }
 
-/** Returns each amount of credit on the page. Numbers inside `titleSpan` are part of the title. */
+function createMention(amount: Amount, previous?: CreditMention): CreditMention {
+  const { start, end, quantity, form, isRange, unitText, textAfter, rowTexts } = amount;
+  const lead = amount.lead.slice(-40);
+  const unit = getUnit(unitText);
+  const hasPartCue = PART_CUE.test(`${lead} ${unitText}`) || /^ of which \D/.test(textAfter);
+  const continuesParts = previous?.isPart === true && start - previous.end < 60;
+  return {
+    ...{ start, end, quantity, form, isRange, unit },
+    role: getRole(amount, unit, previous),
+    isTotal: /\btotal/i.test([lead, unitText, getClause(amount), ...rowTexts].join(' ')),
+    isPart:
+      previous !== undefined && (hasPartCue || (continuesParts && LIST_CONTINUATION.test(lead))),
+    isTableRow: rowTexts.length > 0,
+    categories: findCategories(amount),
+  };
+}
+
+/** Returns each amount of credit on the page. A number inside `titleSpan` belongs to the title. */
 export function findCreditMentions(page: AnalyzedPage, titleSpan?: Span): CreditMention[] {
   const text = maskSpans(
     maskSpans(page.text, page.dateMentions),
     titleSpan ? [titleSpan] : [],
-  ).replace(CREDIT_CATEGORY_DIGIT, (digits) => 'I'.padEnd(digits.length, '-'));
+  ).replace(CREDIT_NAME_DIGIT, (digits) => 'I'.padEnd(digits.length, '-'));
   const mentions: CreditMention[] = [];
   for (const amount of findAmounts(page, text)) {
-    const { start, end, quantity, form, lead, unitText, tail, rowTexts } = amount;
-    const textAfter = getTextAfter(page, end, text);
-    const afterUnit = textAfter.slice(textAfter.indexOf(unitText) + unitText.length);
-    const isDefinition =
-      DEFINITION_BEFORE.test(getTextBefore(page, start, text).slice(-40)) ||
-      (form !== 'labeled' &&
-        form !== 'share' &&
-        DEFINITION_AFTER.test(afterUnit) &&
-        !(/^ ?=/.test(afterUnit) && quantity !== 1 && quantity !== 0.1)) ||
-      (/minute.hour|-minute$/i.test(`${textAfter.slice(0, 1)}${unitText}`) &&
-        (quantity === 50 || /hour/i.test(unitText)));
-    if (isDefinition || UNCHECKED_BOX.test(text.slice(getLineAt(page, start).start, start))) {
-      continue;
+    const lineStart = Math.max(getLineAt(page, amount.start).start, amount.start - 60);
+    if (
+      !isDefinition(page, text, amount) &&
+      !UNCHECKED_BOX.test(text.slice(lineStart, amount.start))
+    ) {
+      mentions.push(createMention(amount, mentions.at(-1)));
     }
-    const unit = getUnit(unitText);
-    mentions.push({
-      start,
-      end,
-      quantity,
-      unit,
-      form,
-      role: getRole(amount, unit, mentions.at(-1)),
-      isTotal: /\btotal/i.test([lead.slice(-40), unitText, tail, ...rowTexts].join(' ')),
-      isPart:
-        PART_CUE.test(`${lead.slice(-40)} ${unitText} ${textAfter.slice(0, 10)}`) &&
-        mentions.length > 0,
-      categories: findCategories(amount),
-    });
   }
   return mentions;
 }

@@ -1,5 +1,6 @@
 import { type CalendarDate, createCalendarDate, isCalendarDate } from '@/shared/lib/calendarDate';
 
+import { maskSpans } from '../layout/maskSpans';
 import { getMatchSpan, type Span } from '../layout/page';
 import { MONTH, parseMonth } from '../vocabulary/months';
 import { ORDINAL_WORD, parseOrdinal } from '../vocabulary/numbers';
@@ -108,16 +109,6 @@ const YEARLESS_DATE = compileDateFormat(
   String.raw`${MONTH_NAME} ${EARLIER_DAYS}${DAY}(?![\w:]|[.,] ?\d| \d)`,
 );
 const RANGE_SEPARATOR = new RegExp(`^(?:${THROUGH}| until )$`, 'i');
-
-/** Replaces each of the sorted `spans` with filler of the same length, so offsets stay valid. */
-export function maskSpans(text: string, spans: Span[]): string {
-  let maskedText = '';
-  for (const { start, end } of spans) {
-    maskedText += text.slice(maskedText.length, start);
-    maskedText += '~'.repeat(Math.max(0, end - maskedText.length));
-  }
-  return maskedText + text.slice(maskedText.length);
-}
 
 /** Completes a date without a year when the page names exactly one year, as in an event name. */
 function findYearlessDates(maskedText: string, text: string): DateMention[] {

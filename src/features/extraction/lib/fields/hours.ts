@@ -2,17 +2,24 @@ import { type CategoryHours, type CategoryId, GENERAL_CATEGORY } from '@/entitie
 import type { StagedField } from '@/entities/staged/lib/fields';
 import {
   formatHoursNumber,
-  fromHundredths,
   isActivityHoursInRange,
+  MAX_ACTIVITY_HOURS,
+  MIN_ACTIVITY_HOURS,
   sumHours,
-  toHundredths,
 } from '@/shared/lib/hours';
 
-import { getLineAt, getSpanText, getTextBefore, type Page, type Span } from '../layout/page';
+import { getLineAt, getSpanText, type Page, type Span } from '../layout/page';
 import { createField, createMissingField, type Evidence, includeIf } from '../scoring';
 import { compileTerms } from '../vocabulary/terms';
-import { ONE_HOUR_CEU_CUE, TEN_HOUR_CEU_CUE } from '../vocabulary/units';
 import type { CreditMention, CreditRole } from './creditMentions';
+import {
+  collectTopicCredits,
+  convertToCredits,
+  type Credit,
+  getTopic,
+  isLimit,
+  sumByCategory,
+} from './credits';
 
 /** Ordered from the most to the least authoritative. */
 const ROLE_EVIDENCE: Record<CreditRole, Evidence> = {
@@ -36,207 +43,155 @@ const DOUBTS = {
   decimalPoint: { score: 0.75, reason: 'Check for a missed decimal point' },
 } satisfies Record<string, Evidence>;
 
+const CREDIT = String.raw`(?:(?:ce|cme|cle|cpe|continuing \w+(?: education)?) )?(?:credits?|contact hours|ceus?)`;
 const NO_CREDIT_STATEMENT = compileTerms`
-  non-?credit, not for credit, no (?:(?:ce|cme|cle|cpe|continuing education) )?(?:credits?|contact hours|ceus?) (?:is|are|was|were|will|has|have|awarded),
-  (?:does|do|did) not (?:\w+ ){0,2}?(?:confer|carry|award|grant|provide|offer|qualify for|constitute) (?:any )?(?:(?:ce|cme|cle|cpe|continuing \w+(?: education)?) )?(?:credits?|contact hours),
+  non-?credit, not for credit, no ${CREDIT} (?:is|are|was|were|will|has|have|awarded),
+  (?:does|do|did) not (?:\w+ ){0,2}?(?:confer|carry|award|grant|provide|offer|qualify for|constitute) (?:any )?${CREDIT},
   not (?:been )?(?:accredited|approved|eligible|valid|designated) for, carries no, unaccredited, credit (?:is )?pending`;
 const CLAIM_PROMPT = compileTerms`
   claim only, only claim, commensurate, (?:credits?|hours) (?:claimed|attended|earned)(?=:), i (?:claim|am claiming)`;
-const SELF_DECLARATION = compileTerms`i (?:\w+ ){0,4}?(?:claim|claiming|certify|attest|attended)`;
+const SELF_DECLARATION = compileTerms`[i1] (?:\w+ ){0,4}?(?:claim|claiming|attended|earned), (?:credits?|hours)\W{0,4}claimed`;
+/** What OCR makes of 1.5 or 2.0 when it misses the point. */
+const POSSIBLE_DECIMAL = /^\d{1,2}[05]$/;
 const FIFTY_MINUTE_HOUR_RATIO = 1.2;
+
+/** How the page assigns the hours to topics. */
+export interface CreditTopics {
+  /** Whether no one topic has all of the hours. */
+  isSplit: boolean;
+  /** Empty when the parts exceed the total. */
+  categorySplit: CategoryHours[];
+  categories: CategoryId[];
+  span: Span;
+}
 
 export interface HoursResult {
   field: StagedField<number>;
-  /** The parts of the hours that the page assigns to topics, when no one topic has them all. */
-  categorySplit: CategoryHours[];
-  /** The topics that the page names for all of the hours. */
-  creditCategories: CategoryId[];
-  hoursSpan?: Span;
+  topics?: CreditTopics;
 }
 
-interface Credit extends CreditMention {
-  hours: number;
+interface Total extends Credit {
+  evidence: Evidence[];
 }
 
-const isSameHours = (first: number, second: number) => Math.abs(first - second) < 0.011;
+const isAward = ({ role }: Credit) => role === 'earned' || role === 'stated';
 
-function getCeuHours(page: Page, quantity: number): number | undefined {
-  if (ONE_HOUR_CEU_CUE.test(page.text)) {
-    return 1;
-  }
-  return TEN_HOUR_CEU_CUE.test(page.text) && quantity <= 10 ? 10 : undefined;
-}
-
-/** Converts to hours. A CEU figure that repeats a printed hour figure is dropped. */
-function convertToCredits(page: Page, mentions: CreditMention[]): Credit[] {
-  const hourMentions = mentions.filter(({ unit }) => unit === 'hour');
-  const printedHours = new Set(hourMentions.map(({ quantity }) => toHundredths(quantity)));
-  const firstCeu = mentions.find(({ unit }) => unit === 'ceu');
-  const ceuHours = firstCeu && getCeuHours(page, firstCeu.quantity);
-  return mentions.flatMap((mention) => {
-    const { quantity, unit } = mention;
-    const repeatedSize = [10, 1].find((size) => printedHours.has(toHundredths(size * quantity)));
-    const size = {
-      hour: 1,
-      minute: 1 / 60,
-      ceu: repeatedSize ?? ceuHours ?? (quantity < 1 ? 10 : 1),
-      academic: 0,
-      point: 0,
-    }[unit];
-    const hours = fromHundredths(toHundredths(quantity * size));
-    const isResolved = unit === 'ceu' && (repeatedSize ?? ceuHours) !== undefined;
-    return hours > 0 ? { ...mention, hours, unit: isResolved ? 'hour' : unit } : [];
-  });
-}
-
-const getTopic = (credit: Credit) => credit.categories[0];
-
-/** Returns one part for each topic. Repeating a topic's amount, as fine print does, adds nothing. */
-function collectParts(credits: Credit[]): Credit[] {
-  const parts = credits.filter((credit) => getTopic(credit) !== undefined);
-  const role = ROLES.find(
-    (name) => name !== 'duration' && parts.some((part) => part.role === name),
+/** A larger offer or maximum agrees with the amount earned; any other difference does not. */
+function isRival(other: Credit, total: Credit): boolean {
+  const isCeiling = isLimit(other) || (other.role === 'offered' && total.role === 'earned');
+  return (
+    other.role === total.role ||
+    (other.role !== 'duration' && !(isCeiling && other.hours > total.hours))
   );
-  const isLimit = (name?: CreditRole) => name === 'maximum' || name === 'designated';
-  const keptParts = parts.filter((part) => isLimit(part.role) === isLimit(role));
-  return [...new Map(keptParts.map((part) => [`${getTopic(part)} ${part.hours}`, part])).values()];
 }
 
-function chooseTotal(credits: Credit[]): { total: Credit; evidence: Evidence[] } | undefined {
+function chooseTotal(credits: Credit[]): Total | undefined {
   const role = ROLES.find((name) => credits.some((credit) => credit.role === name));
-  if (role === undefined) {
+  const [lowest] = credits
+    .filter((credit) => credit.role === role)
+    .sort((first, second) => first.hours - second.hours);
+  const total = credits.find((credit) => credit.isTotal && isAward(credit)) ?? lowest;
+  if (!total) {
     return undefined;
   }
-  const isAward = role === 'earned' || role === 'stated';
-  const peers = credits.filter(
-    (credit) => credit.role === role || (isAward && credit.role === 'stated'),
-  );
-  const total =
-    peers.find((credit) => credit.isTotal) ??
-    peers
-      .filter((credit) => credit.role === role)
-      .reduce((lowest, next) => (next.hours < lowest.hours ? next : lowest));
-  const others = credits.filter((credit) => !isSameHours(credit.hours, total.hours));
-  const hasRival = others.some(
-    (other) =>
-      peers.includes(other) ||
-      (other.role !== 'duration' && other.hours < total.hours) ||
-      (other.role === 'offered' && role !== 'earned'),
-  );
+  const others = credits.filter((credit) => credit.hours !== total.hours);
   const hasOtherDuration = others.some(
-    (other) =>
-      other.role === 'duration' &&
-      role !== 'duration' &&
-      !isSameHours(other.hours * FIFTY_MINUTE_HOUR_RATIO, total.hours),
+    ({ role, hours }) =>
+      role === 'duration' && Math.abs(hours * FIFTY_MINUTE_HOUR_RATIO - total.hours) > 0.01,
   );
-  return {
-    total,
-    evidence: [
-      ROLE_EVIDENCE[role],
-      ...includeIf(hasRival, DOUBTS.competingTotals),
-      ...includeIf(hasOtherDuration, DOUBTS.differentDuration),
-    ],
-  };
+  const evidence = [
+    ROLE_EVIDENCE[total.role],
+    ...includeIf(
+      others.some((other) => isRival(other, total)),
+      DOUBTS.competingTotals,
+    ),
+    ...includeIf(hasOtherDuration, DOUBTS.differentDuration),
+  ];
+  return { ...total, evidence };
+}
+
+/** Prefers a printed total, then the sum of several credit types, then the one typed amount. */
+function findTotal(credits: Credit[], topicCredits: Credit[]): Total | undefined {
+  const wholes = credits.filter((credit) => !credit.isPart);
+  const untyped = wholes.filter(
+    (credit) =>
+      getTopic(credit) === undefined || (credit.isTotal && getTopic(credit) === GENERAL_CATEGORY),
+  );
+  if (untyped.some((credit) => !isLimit(credit) && credit.role !== 'duration')) {
+    return chooseTotal(untyped);
+  }
+  const addends = topicCredits.filter((credit) => !credit.isPart);
+  if (new Set(addends.map(getTopic)).size > 1) {
+    const hours = sumHours(addends.map((credit) => credit.hours));
+    return { ...addends[0]!, hours, evidence: [DOUBTS.summedParts] };
+  }
+  return chooseTotal(wholes.filter((credit) => credit.form !== 'share' || credit.isTotal));
 }
 
 function findDoubts(page: Page, total: Credit, credits: Credit[]): Evidence[] {
   const { isOcr } = getLineAt(page, total.start);
-  const isRepeated = credits.some((other) => other !== total && other.hours === total.hours);
-  const isOffer = total.role === 'offered' || total.role === 'duration';
+  const isRepeated = credits.some(
+    ({ start, hours }) => start !== total.start && hours === total.hours,
+  );
+  const hasUnexplainedPart =
+    credits.some(
+      (credit) =>
+        (credit.isPart || getTopic(credit) === GENERAL_CATEGORY) &&
+        credit.hours !== total.hours &&
+        !isLimit(credit),
+    ) && sumByCategory(credits).length === 0;
+  // A self-declared figure on paper is handwritten, which OCR misreads with high confidence.
+  const isHandwritten = isOcr && !isRepeated && SELF_DECLARATION.test(page.text);
+  const mayLackPoint = isOcr && !isRepeated && POSSIBLE_DECIMAL.test(getSpanText(page, total));
   return [
-    ...includeIf(total.form === 'range', DOUBTS.range),
+    ...includeIf(total.isRange, DOUBTS.range),
     ...includeIf(total.unit === 'ceu', DOUBTS.assumedCeu),
+    ...includeIf(hasUnexplainedPart, DOUBTS.competingTotals),
     ...includeIf(NO_CREDIT_STATEMENT.test(page.text), DOUBTS.noCredit),
-    ...includeIf(isOffer && CLAIM_PROMPT.test(page.text), DOUBTS.unclaimed),
-    // A self-declared figure on paper is handwritten, which OCR misreads with high confidence.
     ...includeIf(
-      isOcr && SELF_DECLARATION.test(getTextBefore(page, total.start)),
+      isHandwritten || (!isAward(total) && CLAIM_PROMPT.test(page.text)),
       DOUBTS.unclaimed,
     ),
-    ...includeIf(
-      isOcr && !isRepeated && /^\d{1,2}[05]$|^0\d/.test(getSpanText(page, total)),
-      DOUBTS.decimalPoint,
-    ),
+    ...includeIf(mayLackPoint, DOUBTS.decimalPoint),
   ];
 }
 
-const createEmptyResult = (reason: string): HoursResult => ({
-  field: createMissingField(reason),
-  categorySplit: [],
-  creditCategories: [],
-});
-
-function sumByCategory(parts: Credit[]): CategoryHours[] {
-  const categories = new Set(parts.flatMap((part) => getTopic(part) ?? []));
-  categories.delete(GENERAL_CATEGORY);
-  return [...categories].map((category) => ({
-    category,
-    hours: sumHours(parts.filter((part) => getTopic(part) === category).map(({ hours }) => hours)),
-  }));
+function describeTopics(total: Credit, topicCredits: Credit[]): CreditTopics {
+  const parts = sumByCategory(topicCredits);
+  const isSplit = parts.length > 0 && topicCredits.some(({ hours }) => hours !== total.hours);
+  const fitsTotal = sumHours(parts.map(({ hours }) => hours)) <= total.hours;
+  return {
+    isSplit,
+    categorySplit: isSplit && fitsTotal ? parts : [],
+    categories: [...new Set(topicCredits.flatMap(({ categories }) => categories))],
+    span: total,
+  };
 }
 
 export function extractHours(page: Page, mentions: CreditMention[]): HoursResult {
-  const credits = convertToCredits(page, mentions);
-  const parts = collectParts(credits);
-  const wholes = credits.filter(
-    (credit) =>
-      (getTopic(credit) === undefined && !credit.isPart) ||
-      (credit.isTotal && getTopic(credit) === GENERAL_CATEGORY),
-  );
-  const unitParts = parts.filter((part) => part.form !== 'share');
-  const hasWholeCredit =
-    wholes.some(({ role, form }) => form !== 'share' && ROLES.indexOf(role) < 3) ||
-    unitParts.length === 0;
-  const isSummed =
-    !hasWholeCredit &&
-    new Set(parts.map(getTopic)).size > 1 &&
-    !parts.some((part) => part.isPart) &&
-    !wholes.some((whole) => whole.isTotal);
-  const choice = chooseTotal(
-    hasWholeCredit || wholes.some((whole) => whole.isTotal)
-      ? wholes
-      : [
-          ...wholes,
-          ...credits.filter((credit) => getTopic(credit) !== undefined && !credit.isPart),
-        ],
-  );
-  if (!choice || credits.every((credit) => credit.form === 'share')) {
+  const credits = convertToCredits(page.text, mentions);
+  const topicCredits = collectTopicCredits(credits);
+  const total = findTotal(credits, topicCredits);
+  if (!total) {
     const isAcademic = mentions.some(({ unit }) => unit === 'academic');
-    return createEmptyResult(isAcademic ? 'Lists academic credit, not hours' : 'No hours found');
+    return {
+      field: createMissingField(isAcademic ? 'Lists academic credit, not hours' : 'No hours found'),
+    };
   }
-  const { total, evidence } = choice;
-  const hours = isSummed ? sumHours(parts.map((part) => part.hours)) : total.hours;
-  if (total.unit === 'ceu' && total.quantity >= 1 && total.quantity <= 10) {
+  if (total.unit === 'ceu' && total.quantity >= 1 && isActivityHoursInRange(10 * total.quantity)) {
     const [low, high] = [1, 10].map((size) => formatHoursNumber(size * total.quantity));
-    return createEmptyResult(`${low} CEU could be ${low} or ${high} hours`);
+    return { field: createMissingField(`CEUs could mean ${low} or ${high} hours`) };
   }
-  if (!isActivityHoursInRange(hours)) {
-    return createEmptyResult('Hours must be from 0.25 to 100');
-  }
-  const topicParts = sumByCategory(parts);
-  const isSplit = parts.some((part) => !isSameHours(part.hours, hours)) && topicParts.length > 0;
-  const fitsTotal = sumHours(topicParts.map((part) => part.hours)) <= hours;
-  const hasUnnamedPart = credits.some(
-    (credit) => credit.isPart && getTopic(credit) === undefined && credit.hours !== hours,
-  );
-  const field = createField(page, {
-    ...total,
-    value: hours,
-    evidence: [
-      ...(isSummed ? [DOUBTS.summedParts] : evidence),
-      ...includeIf(
-        (isSplit && !fitsTotal) ||
-          hasUnnamedPart ||
-          (!isSplit && parts.some((part) => part.hours !== hours)),
-        DOUBTS.competingTotals,
+  if (!isActivityHoursInRange(total.hours)) {
+    return {
+      field: createMissingField(
+        `Hours must be from ${MIN_ACTIVITY_HOURS} to ${MAX_ACTIVITY_HOURS}`,
       ),
-      ...findDoubts(page, total, credits),
-    ],
-  });
+    };
+  }
+  const evidence = [...total.evidence, ...findDoubts(page, total, credits)];
   return {
-    field,
-    hoursSpan: total,
-    categorySplit: isSplit && fitsTotal ? topicParts : [],
-    creditCategories: isSplit ? [] : [...new Set(parts.flatMap((part) => part.categories))],
+    field: createField(page, { ...total, value: total.hours, evidence }),
+    topics: describeTopics(total, topicCredits),
   };
 }

@@ -30,6 +30,7 @@ const EVIDENCE = {
   letterhead: { score: 0.89 },
   footer: { score: 0.85 },
   repeatedLogo: { score: 0.87 },
+  wordmark: { score: 0.85 },
   copyright: { score: 0.8, reason: UNCONFIRMED },
   elsewhere: { score: 0.7, reason: UNCONFIRMED },
   possiblePerson: { score: 0.65, reason: 'This may be the speaker, not the provider' },
@@ -79,7 +80,8 @@ function getStandaloneEvidence(
   }
   const domains = page.text.match(WEB_DOMAIN) ?? [];
   const isInDomain = domains.some((domain) => getNameKey(domain) === getNameKey(name));
-  return isInDomain ? EVIDENCE.repeatedLogo : EVIDENCE.logo;
+  const isWordmark = /^[A-Za-z]{7,}$/.test(name) && firstLine.fontSize > page.bodyFontSize;
+  return isInDomain ? EVIDENCE.repeatedLogo : isWordmark ? EVIDENCE.wordmark : EVIDENCE.logo;
 }
 
 function getRoleEvidence(page: AnalyzedPage, mention: ProviderMention, isKnown: boolean) {

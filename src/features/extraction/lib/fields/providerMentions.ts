@@ -142,7 +142,10 @@ function appendDescriptor(page: Page, block: Block, name: string): string {
 function findStandaloneMentions(page: AnalyzedPage, block: Block): ProviderMention[] {
   const firstName = trimName(block.firstLine.text);
   const wholeName = trimName(block.text);
-  const isWrapped = readLeadingName(wholeName) === wholeName && !isHeading(block.lastLine.text);
+  const isWrapped =
+    readLeadingName(wholeName) === wholeName &&
+    !isHeading(block.lastLine.text) &&
+    !/[,\d]/.test(block.lastLine.text.replace(/, (?:Inc|LL[CP]|Ltd)/, ''));
   const name = isWrapped || !isOrganizationName(firstName) ? wholeName : firstName;
   const isLogoWord = /^[a-z][\w.]+$/.test(name);
   const isExcluded =

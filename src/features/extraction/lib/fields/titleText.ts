@@ -3,7 +3,7 @@ import { ACTIVITY_NOUN, PROVIDING_VERB } from '../vocabulary/labels';
 import { MONTH } from '../vocabulary/months';
 import { isCapitalized, joinTerms, MINOR_WORDS } from '../vocabulary/terms';
 
-const MAX_TITLE_LENGTH = 220;
+export const MAX_TITLE_LENGTH = 220;
 
 const COURSE_CODE = new RegExp(
   `^${joinTerms`

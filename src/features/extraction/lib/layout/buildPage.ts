@@ -3,7 +3,14 @@ import { isCapitalized, MINOR_WORDS } from '../vocabulary/terms';
 import { collectFragments } from './fragments';
 import { buildLines, getMedian } from './lines';
 import { findLineAbove, findLineLeft } from './neighbors';
-import { type Block, getCenterY, type Line, type Page, type PageContent } from './page';
+import {
+  type Block,
+  getCenterY,
+  hasSameFontSize,
+  type Line,
+  type Page,
+  type PageContent,
+} from './page';
 
 /** The largest distance between the baselines of one paragraph, as a multiple of the font size. */
 const MAX_LINE_PITCH = 1.75;
@@ -11,12 +18,6 @@ const MAX_PROSE_LINE_PITCH = 2.3;
 const DISPLAY_FONT_RATIO = 1.2;
 
 const getWidth = (line: Line) => line.right - line.left;
-
-function hasSameFontSize(first: Line, second: Line): boolean {
-  const tolerance = first.isOcr || second.isOcr ? 1.3 : 1.06;
-  const ratio = first.fontSize / second.fontSize;
-  return ratio < tolerance && ratio > 1 / tolerance;
-}
 
 function isAligned(first: Line, second: Line): boolean {
   const leftOffset = first.left - second.left;

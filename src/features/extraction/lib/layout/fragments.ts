@@ -51,7 +51,9 @@ export function splitFragment(fragment: Fragment, separator: RegExp): Fragment[]
 /** Borders, seals and paper texture are recognized as a few uncertain characters. */
 function isOcrNoise({ text, confidence }: TextLine): boolean {
   const characterCount = text.match(/[A-Za-z0-9]/g)?.length ?? 0;
-  return characterCount < 3 && !/\d/.test(text) && confidence < MIN_SHORT_TEXT_CONFIDENCE;
+  const isLoneLetter = characterCount === 1 && !/\d/.test(text);
+  const isShort = characterCount < 4 && !/\d\.\d/.test(text);
+  return isLoneLetter || (isShort && confidence < MIN_SHORT_TEXT_CONFIDENCE);
 }
 
 /** A watermark or margin note that runs up or across the page. */

@@ -1,6 +1,6 @@
 import { getLabelPrefixLength, isLabel, trimLabel } from '../vocabulary/labels';
 import { chooseNearerLine, findLineAbove, findLineBelow, findLineRight } from './neighbors';
-import { getBlockAt, type Line, type Page, type Span } from './page';
+import { getBlockAt, hasSameFontSize, type Line, type Page, type Span } from './page';
 
 export interface LabeledValue extends Span {
   /** The label without its colon. */
@@ -12,6 +12,8 @@ export interface LabeledValue extends Span {
 const MAX_LABEL_WORD_COUNT = 4;
 /** A fraction of the page width. */
 const MAX_VALUE_DISTANCE = 0.3;
+/** Above much smaller text, a word such as "Course" is a heading. */
+const MIN_VALUE_FONT_RATIO = 0.65;
 
 /** Returns the length of the start of `text` that precedes a second "Label:" on the same line. */
 function getValueLength(text: string): number {
@@ -45,17 +47,19 @@ const keepValueLine = (line?: Line) =>
     ? line
     : undefined;
 
-/** The next label of a table has the size of `labelLine` and a value to its right. A stacked value does not. */
+/** Whether `stacked` is the label's value, and not the label of the next table row. */
 function isStackedValue(page: Page, labelLine: Line, stacked: Line, right: Line): boolean {
-  const isLarger = (line: Line) => line.fontSize > (line.isOcr ? 1.25 : 1.08) * labelLine.fontSize;
+  const isLarger = (line: Line) =>
+    line.fontSize > labelLine.fontSize && !hasSameFontSize(line, labelLine);
+  const stackedRight = findLineRight(page, stacked);
   if (stacked.top < labelLine.top) {
-    return isLarger(stacked) && !isLarger(right) && findLineRight(page, stacked) !== undefined;
+    return isLarger(stacked) && !isLarger(right) && stackedRight !== undefined;
   }
   const isRightFar = right.left - labelLine.right > MAX_VALUE_DISTANCE * page.aspectRatio;
-  return (
-    (isLarger(stacked) && !labelLine.text.endsWith(':')) ||
-    (isRightFar && (isLarger(stacked) || !findLineRight(page, stacked)))
-  );
+  const isTableRow = stackedRight !== undefined && hasSameFontSize(stackedRight, right);
+  return isRightFar
+    ? isLarger(stacked) || !isTableRow
+    : isLarger(stacked) && !labelLine.text.endsWith(':');
 }
 
 function findAdjacentValue(page: Page, labelLine: Line): LabeledValue | undefined {
@@ -67,7 +71,7 @@ function findAdjacentValue(page: Page, labelLine: Line): LabeledValue | undefine
     right && stacked && isStackedValue(page, labelLine, stacked, right)
       ? stacked
       : (right ?? stacked);
-  if (!line) {
+  if (!line || line.fontSize < MIN_VALUE_FONT_RATIO * labelLine.fontSize) {
     return undefined;
   }
   const block = getBlockAt(page, line.start);

@@ -7,6 +7,8 @@ const SPLIT_MONTH = new RegExp(
   'gi',
 );
 const SPLIT_YEAR = /(?<=\d, ?)2 ?0 ?\d ?\d\b/g;
+/** OCR reads a speck before a line as an opening quotation mark. */
+const STRAY_QUOTATION_MARK = /^[‘“'"](?=[a-z][^’”'"]*$)/;
 const DETACHED_ORDINAL_SUFFIX = /(?<=\d) (?=(?:st|nd|rd|th)\b)/g;
 
 const removeSpaces = (text: string) => text.replaceAll(' ', '');
@@ -34,6 +36,7 @@ export function normalizeText(text: string): string {
     .replace(/[\u2010\u2011\u2212]/g, '-')
     .replace(/\s+/g, ' ')
     .replace(/ (?=[,:;™®](?: |$))/g, '')
+    .replace(STRAY_QUOTATION_MARK, '')
     .replace(SPLIT_MONTH, removeSpaces)
     .replace(SPLIT_YEAR, removeSpaces)
     .replace(DETACHED_ORDINAL_SUFFIX, '')

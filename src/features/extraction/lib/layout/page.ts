@@ -54,6 +54,12 @@ export interface Page {
 
 export const getCenterY = (fragment: Fragment) => (fragment.top + fragment.bottom) / 2;
 
+export function hasSameFontSize(first: Fragment, second: Fragment): boolean {
+  const tolerance = first.isOcr || second.isOcr ? 1.3 : 1.06;
+  const ratio = first.fontSize / second.fontSize;
+  return ratio < tolerance && ratio > 1 / tolerance;
+}
+
 export const getSpanText = (page: Page, span: Span) => page.text.slice(span.start, span.end);
 
 export const hasOverlap = (first: Span, second: Span) =>

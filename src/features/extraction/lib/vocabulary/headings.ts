@@ -1,7 +1,7 @@
 import { compileTerms, createWordSet, hasOnlyWords } from './terms';
 
 const HEADING_WORDS = createWordSet(`
-  accomplishment accredited achievement acknowledgment activity ama and approved attendance attendee attestation award
+  accomplishment awarded certifies completed diploma original duplicate verified accredited achievement acknowledgment activity ama and approved attendance attendee attestation award
   card category ce certificate certification certified ceu claim cle cme cne completion confirmation congratulations
   contact continuing copy course cpd cpe credit credits dental development documentation education educational ems
   excellence for form hour hours in interprofessional learner learning legal letter mandatory mcle medical minimum multi

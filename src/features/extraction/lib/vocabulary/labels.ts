@@ -3,7 +3,7 @@ import { compileExactTerms, createWordSet, hasOnlyWords, joinTerms } from './ter
 export const ACTIVITY_NOUN = joinTerms`
   course, activity, program(?:me)?, session, seminar, webinar, webcast, workshop, event, class,
   training, module, conference, presentation, offering, lecture, symposium, material, series,
-  meeting, in-?service, lesson, podcast, article, curriculum, tutorial, institute, summit`;
+  meeting, in-?service, lesson, podcast, article, curriculum, tutorial`;
 
 const ACTIVITY_QUALIFIER = joinTerms`
   c[elmnp]e, ce, cpd, pd, mcle, educational, education, continuing education, learning, training,

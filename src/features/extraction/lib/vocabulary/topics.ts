@@ -130,3 +130,11 @@ export const findPrintedTopics = (text: string) =>
   findCategories(({ plain, hint, printed }) =>
     [plain, hint, printed].some((pattern) => pattern?.test(text)),
   );
+
+/** Whether `text` can caption a part of the hours: "Ethics", "General" or "Total". */
+export const isCreditType = (text: string) =>
+  text.length <= 60 &&
+  !/\d|: \S/.test(text) &&
+  (/^total\W*$/i.test(text) ||
+    GENERAL_CREDIT_TYPE.test(text) ||
+    findPrintedTopics(text).length > 0);

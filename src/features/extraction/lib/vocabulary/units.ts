@@ -4,7 +4,7 @@ export type Unit = 'academic' | 'ceu' | 'hour' | 'minute' | 'point';
 
 export const UNIT_WORD = joinTerms`
   hours?, hrs?, h, credits?, units?, points?, minutes?, mins?, ceus?, ces?, cehs?, cpeus?, cpes?, cmes?, cnes?, m?cles?,
-  pdus?, pdhs?, cerps?, ccus?, cecs?, crces?, lus?, ctle, scechs?, plus?, pdps?, pdcs?, cpd, ncpd`;
+  pdus?, pdhs?, cerps?, ccus?, cecs?, crces?, lus?, ctle, scechs?, pdps?, pdcs?, cpd, ncpd`;
 
 /** The first pattern that matches the wording of an amount decides its unit. */
 const UNIT_CUES: [Unit, RegExp][] = [
@@ -20,13 +20,30 @@ export const getUnit = (wording: string): Unit =>
   UNIT_CUES.find(([, pattern]) => pattern.test(wording))?.[0] ?? 'hour';
 
 /** Accreditors whose CEU is ten hours, and the sentence that defines it so. */
-export const TEN_HOUR_CEU_CUE = compileTerms`
+const TEN_HOUR_CEU_CUE = compileTerms`
   iacet, acpe, asha, aota, international (?:accreditors|association) for continuing education,
   council for pharmacy education, speech-language-hearing association, occupational therapy association,
   ceu\)? (?:=|equals|is(?: equal to| equivalent to| defined as)?|represents) (?:10|ten),
   0?\.1 ceus? (?:=|equals|is(?: equal to| equivalent to)?|per|for each) (?:1|one|hour|contact),
   (?:10|ten) (?:\w+ )?hours (?:=|equals?) (?:1|one)(?:\.0)? ceu`;
 
-export const ONE_HOUR_CEU_CUE = compileTerms`
+const ONE_HOUR_CEU_CUE = compileTerms`
   (?<!\.)(?:1|one)(?:\.0)? ceu (?:=|equals|is(?: equal to| equivalent to)?) (?:1|one)(?:\.0)? (?:\w+ )?hour,
   (?:1|one) (?:\w+ )?hour (?:=|equals) (?:1|one) ceu`;
+
+/** Returns undefined when the page gives no cue to the size of a CEU. */
+export function getHoursPerCeu(pageText: string): number | undefined {
+  if (ONE_HOUR_CEU_CUE.test(pageText)) {
+    return 1;
+  }
+  return TEN_HOUR_CEU_CUE.test(pageText) ? 10 : undefined;
+}
+
+const UNIT_LABEL = compileTerms`${UNIT_WORD}, duration, length`;
+const IDENTIFIER_LABEL = compileTerms`
+  no, number(?! of), id, code, level, type, category(?! I), score, grade, page, licen[sc]e, room, date, part,
+  provider, sponsor, module, unit(?=\W*$)(?<!(?:credit|education) unit), version, step, track, per, certificate, card`;
+
+/** Whether `text` captions an amount, as "Contact hours" does and "CPE level" does not. */
+export const isUnitLabel = (text: string) =>
+  text.length <= 60 && !/\d/.test(text) && UNIT_LABEL.test(text) && !IDENTIFIER_LABEL.test(text);

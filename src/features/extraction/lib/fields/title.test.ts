@@ -1,0 +1,89 @@
+import { describe, expect, it } from 'vitest';
+
+import { extractFromRows, summarizeField } from '@dev/testing/pageContent';
+
+const HEADER = ['## Certificate of Completion', 'This certifies that', '## Jordan Reyes'];
+const FOOTER = ['Contact hours: 2', 'Date: May 4, 2026', 'Keep this record for four years.'];
+
+const extractTitle = (text: string) =>
+  summarizeField(extractFromRows([...HEADER, ...text.split('\n'), ...FOOTER]).title);
+
+describe('a title that passes', () => {
+  it.each([
+    'Course title: Wound Care in the Home',
+    'Name of Program\tWound Care in the Home',
+    'COURSE\n+# Wound Care in the Home',
+    '# Wound Care in the Home\n+Activity title',
+    'Topic: Wound Care in the Home',
+    'Event: Spring Conference\nSession title: Wound Care in the Home',
+    'Course: Wound Care in the Home Course ID: 4471',
+    'has successfully completed\n# Wound Care in the Home',
+    'has successfully completed\nWound Care in the Home',
+    'HAS COMPLETED THE PROGRAM\n# Wound Care in the Home',
+    'Has Successfully Completed the Online Course\n# Wound Care in the Home',
+    'has participated in the enduring material titled\n# Wound Care in\n+# the Home',
+    'is awarded 2 contact hours for\n# Wound Care in the Home',
+    'has completed 2 hours of continuing education in\n# Wound Care in the Home',
+    'for attending the following webinar:\n# “Wound Care in the Home”',
+    'has completed\n# NUR-214: Wound Care in the Home',
+    'has completed\n# Wound Care in the Home (Course #4471)',
+    'has completed\n# Wound Care in the Home - 2 Hours',
+    'has completed\nWound Care in the Home\n+on May 4, 2026',
+    'has completed\n# Wound Care in the Home\n+Presented by Dana Whit, RN',
+    'completed the workshop “Wound Care in the Home,” held in Tulsa.',
+    'completed the course Wound Care in the Home on May 4, 2026.',
+    'attended Wound Care in the Home, a live webinar, and earned credit.',
+    'participated in the live CME activity titled Wound Care in the Home and is awarded credit.',
+    'completed Wound Care in the Home offered by Alder Institute.',
+    '# Wound Care in the Home',
+  ])('reads %j', (text) => {
+    expect(extractTitle(text)).toEqual({ value: 'Wound Care in the Home', reason: null });
+  });
+
+  it.each([
+    'COVID-19 and the Kidney',
+    '2026 Federal Tax Update',
+    'The First 24 Hours After Stroke',
+    'Sepsis: Recognition, Treatment and Follow-Up',
+    'Clinical Documentation for the Emergency Department',
+    '12-Lead ECG Basics',
+    'Course Design for Adult Learners',
+    'eDiscovery in Small Cases',
+  ])('keeps %j whole', (title) => {
+    expect(extractTitle(`has completed\n# ${title}`)).toEqual({ value: title, reason: null });
+  });
+});
+
+describe('a title that needs review', () => {
+  it.each([
+    ['Course: Wound Care\nCourse: Fall Prevention', 'Wound Care', 'Shows more than one title'],
+    [
+      'has completed\n# Grand Rounds Series\n+## Wound Care',
+      'Grand Rounds Series',
+      'The title may continue on the next line',
+    ],
+    [
+      'attended Wound Care at Alder Hall on May 4, 2026.',
+      'Wound Care at Alder Hall',
+      'Check where the title ends',
+    ],
+    [
+      '## Wound Care Basics\n## Spring Skills Day\nScore: 90%\nOnline',
+      'Wound Care Basics',
+      'This may not be the course title',
+    ],
+    [
+      'has completed the following courses\nWound Care\nFall Prevention',
+      null,
+      'Lists several courses',
+    ],
+    [
+      'Course\tDate\nWound Care\t01/13/2026\nFalls\t02/13/2026\nSepsis\t03/13/2026',
+      null,
+      'Lists several courses',
+    ],
+    ['has met all requirements.', null, 'No title found'],
+  ])('reads %j as %j: %s', (text, value, reason) => {
+    expect(extractTitle(text)).toEqual({ value, reason });
+  });
+});
