@@ -11,6 +11,7 @@ import { openBrowserDatabase } from './browserDatabase';
 import { BrowserDevMenu } from './BrowserDevMenu';
 import { ConfirmationHost } from './controls/ConfirmationHost';
 import { type BrowserServices, createBrowserServices } from './createBrowserServices';
+import { ignoreListPropWarnings } from './ignoreListPropWarnings';
 import { simulateTextSize } from './simulateTextSize';
 
 function configureFakes(services: BrowserServices, options: LaunchOptions) {
@@ -36,6 +37,7 @@ function configureFakes(services: BrowserServices, options: LaunchOptions) {
 }
 
 export async function startBrowserEnvironment(): Promise<DevEnvironment> {
+  ignoreListPropWarnings();
   const options = urlLaunchOptions;
   if (options.scenario !== undefined) {
     localStorage.clear();
