@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function RemindersRoute() {
-  return <Text role="heading">Reminders</Text>;
-}
+export { RemindersScreen as default } from '@/features/reminders/ui/RemindersScreen';

@@ -10,7 +10,7 @@ import {
 } from './credentialReminders';
 import { MAX_REMINDER_COUNT } from './reminderPlan';
 
-const KIND_LABELS: Record<Reminder['kind'], string> = {
+export const KIND_LABELS: Record<Reminder['kind'], string> = {
   annualMinimum: 'Yearly minimum',
   deadline: 'Deadline',
   pace: 'Pace',
@@ -47,7 +47,7 @@ function describeMissingReminder(source: ReminderSource, { firstDate, today }: R
     return 'Reminders are off';
   }
   if (listDueDateReminders(source, firstDate)[0] ?? listPaceReminders(source, firstDate, 1)[0]) {
-    return `Waiting for room. Your phone holds ${MAX_REMINDER_COUNT} reminders at a time.`;
+    return `Queued behind ${MAX_REMINDER_COUNT} other reminders`;
   }
   if (status === 'onTrack' && setting.paceOn) {
     return 'On pace, so nothing is scheduled';

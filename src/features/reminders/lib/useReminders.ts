@@ -4,14 +4,19 @@ import { useStore } from 'zustand';
 import { useTier } from '@/entities/entitlement/lib/useTier';
 import { useCredentialTotals } from '@/entities/progress/lib/useCredentialTotals';
 import { selectReminderSettings } from '@/entities/reminderSetting/lib/queries';
+import { countDaysBetween } from '@/shared/lib/calendarDate';
 import { logError } from '@/shared/lib/logError';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
 import { useToday } from '@/shared/runtime/useToday';
 
+import type { ReminderSource } from './credentialReminders';
 import { getPermissionStore, refreshPermission } from './notificationPermission';
 import type { ReminderSchedule } from './reminderOverview';
 import { getFirstReminderDate, listReminderSources, planReminders } from './reminderPlan';
+
+const compareByCycleEnd = (first: ReminderSource, second: ReminderSource) =>
+  countDaysBetween(second.totals.credential.cycleEnd, first.totals.credential.cycleEnd);
 
 /** Reads the permission again on foreground, because the user changes it in the system settings. */
 export function useNotificationPermission() {
@@ -26,7 +31,7 @@ export function useNotificationPermission() {
   return useStore(getPermissionStore(runtime));
 }
 
-/** Returns the active credentials, sorted by name, and the plan that the scheduler makes for them. */
+/** Returns the active credentials, earliest cycle end first, and the plan that the scheduler makes for them. */
 export function useReminders() {
   const { services, subscribeToForeground } = useRuntime();
   const totalsList = useCredentialTotals();
@@ -39,5 +44,5 @@ export function useReminders() {
 
   const sources = listReminderSources({ totalsList, settingsById, tier });
   const schedule: ReminderSchedule = { plan: planReminders(sources, firstDate), firstDate, today };
-  return { schedule, sources, tier };
+  return { schedule, sources: [...sources].sort(compareByCycleEnd), tier };
 }
