@@ -55,7 +55,13 @@ async function buildExtensionBundle(): Promise<string> {
 
 /** Returns the layout string that a release build passes to `createWidget`. */
 function compileLayout(): string {
-  const caller = { name: 'metro', platform: 'ios', engine: 'hermes', isDev: false, supportsReactCompiler: true };
+  const caller = {
+    name: 'metro',
+    platform: 'ios',
+    engine: 'hermes',
+    isDev: false,
+    supportsReactCompiler: true,
+  };
   const result = transformFileSync('src/device/widgets/IosWidget.tsx', { caller });
   const context = { exports: { IosWidget: '' }, require: () => ({}) };
   vm.runInNewContext(result?.code ?? '', context);

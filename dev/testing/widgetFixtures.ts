@@ -10,9 +10,30 @@ export const behindWidgetEntry: WidgetTimelineEntry = {
     tone: 'warning',
     route: '/credentials/florida',
     rings: [
-      { name: 'Florida RN', earnedFraction: 16 / 24, valueLabel: '66%', statusLabel: '4.4 h behind pace', tone: 'warning', route: '/credentials/florida' },
-      { name: 'Texas RN', earnedFraction: 1, valueLabel: '100%', statusLabel: 'Hours complete', tone: 'success', route: '/credentials/texas' },
-      { name: 'Family NP certification', earnedFraction: 0.615, valueLabel: '61%', statusLabel: 'On track', tone: 'accent', route: '/credentials/certification' },
+      {
+        name: 'Florida RN',
+        earnedFraction: 16 / 24,
+        valueLabel: '66%',
+        statusLabel: '4.4 h behind pace',
+        tone: 'warning',
+        route: '/credentials/florida',
+      },
+      {
+        name: 'Texas RN',
+        earnedFraction: 1,
+        valueLabel: '100%',
+        statusLabel: 'Hours complete',
+        tone: 'success',
+        route: '/credentials/texas',
+      },
+      {
+        name: 'Family NP certification',
+        earnedFraction: 0.615,
+        valueLabel: '61%',
+        statusLabel: 'On track',
+        tone: 'accent',
+        route: '/credentials/certification',
+      },
     ],
   },
 };

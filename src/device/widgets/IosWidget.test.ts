@@ -40,12 +40,15 @@ describe.each([
     fullTexts: [
       'Florida RN · renews Apr 30',
       '4.4 h behind pace',
-      '8 h to go in 110 days, 2 h of it in Medical errors.',
       ...['66%', 'Florida RN', '4.4 h behind pace'],
       ...['100%', 'Texas RN', 'Hours complete'],
       ...['61%', 'Family NP certification', 'On track'],
     ],
-    emptyTexts: ['Perennial', 'Add a license', 'See your CE hours and your next renewal at a glance.'],
+    emptyTexts: [
+      'Perennial',
+      'Add a license',
+      'See your CE hours and your next renewal at a glance.',
+    ],
   },
   { family: 'accessoryCircular', fullTexts: ['66%'], emptyTexts: [] },
   {
@@ -79,7 +82,9 @@ describe.each([
 });
 
 test('each ring of systemMedium links to its credential', () => {
-  expect(listNodes(fullProps, 'systemMedium').flatMap(({ props }) => props.destination ?? [])).toEqual([
+  expect(
+    listNodes(fullProps, 'systemMedium').flatMap(({ props }) => props.destination ?? []),
+  ).toEqual([
     'perennial:///credentials/florida',
     'perennial:///credentials/texas',
     'perennial:///credentials/certification',
@@ -93,4 +98,13 @@ test.each([
   const nodes = listNodes(fullProps, 'systemSmall', colorScheme);
 
   expect(findRootModifier(nodes, 'containerBackground')).toMatchObject({ style: { color } });
+});
+
+test('systemMedium shows the detail of the headline when there is one ring', () => {
+  const content = { ...fullProps.content, rings: fullProps.content.rings.slice(0, 1) };
+
+  expect(listTexts(listNodes({ ...fullProps, content }, 'systemMedium')).slice(2)).toEqual([
+    '8 h to go in 110 days, 2 h of it in Medical errors.',
+    '66%',
+  ]);
 });

@@ -37,6 +37,7 @@ import type { WidgetProps } from './widgetProps';
 export function IosWidget(props: Partial<WidgetProps>, environment: WidgetEnvironment) {
   'widget';
   const GAUGE_SIZE = 58;
+  const FILL_WIDTH = 1000;
   const { content, palettes, urlPrefix } = props;
 
   // WidgetKit passes empty props for its placeholder.
@@ -96,7 +97,7 @@ export function IosWidget(props: Partial<WidgetProps>, environment: WidgetEnviro
       ring,
       size,
       palette.tones[ring.tone].graphic,
-      renderText(ring.valueLabel, size / 4, 'bold', palette.text),
+      renderText(ring.valueLabel, size * 0.23, 'bold', palette.text),
     );
 
   const renderRoot = (backgroundColor: string, child: ReactNode) => (
@@ -111,21 +112,19 @@ export function IosWidget(props: Partial<WidgetProps>, environment: WidgetEnviro
     <VStack
       alignment="leading"
       spacing={2}
-      modifiers={[frame({ maxWidth: 1000, alignment: 'leading' })]}
+      modifiers={[frame({ maxWidth: FILL_WIDTH, alignment: 'leading' })]}
     >
       {children}
     </VStack>
   );
 
-  const renderRingRow = (ring: WidgetRing) => (
+  const renderLabeledRing = (ring: WidgetRing) => (
     <Link key={ring.route} destination={urlPrefix + ring.route}>
-      <HStack spacing={8}>
-        {renderRing(ring, 38)}
-        {renderColumn([
-          renderText(ring.name, 13, 'semibold', palette.text),
-          renderText(ring.statusLabel, 11, 'regular', palette.tones[ring.tone].content),
-        ])}
-      </HStack>
+      <VStack spacing={1} modifiers={[frame({ maxWidth: FILL_WIDTH })]}>
+        {renderRing(ring, 46)}
+        {renderText(ring.name, 12, 'semibold', palette.text)}
+        {renderText(ring.statusLabel, 11, 'regular', palette.tones[ring.tone].content)}
+      </VStack>
     </Link>
   );
 
@@ -174,16 +173,28 @@ export function IosWidget(props: Partial<WidgetProps>, environment: WidgetEnviro
         ]),
       );
     default:
-      return renderRoot(
-        headlineRing ? palette.card : toneColors.container,
-        <HStack spacing={12}>
-          {renderColumn([
-            renderText(subject, 12, 'semibold', toneColors.content, 2),
-            renderText(title, 19, 'bold', palette.text, 2),
-            renderText(detail, 12, 'regular', palette.textSecondary, 3),
-          ])}
-          {headlineRing && <VStack spacing={6}>{rings.map(renderRingRow)}</VStack>}
-        </HStack>,
-      );
+      return rings.length > 1
+        ? renderRoot(
+            palette.card,
+            renderColumn([
+              renderText(subject, 12, 'semibold', toneColors.content),
+              renderText(title, 19, 'bold', palette.text),
+              <Spacer key="spacer" minLength={0} />,
+              <HStack key="rings" spacing={6}>
+                {rings.map(renderLabeledRing)}
+              </HStack>,
+            ]),
+          )
+        : renderRoot(
+            toneColors.container,
+            <HStack spacing={12}>
+              {renderColumn([
+                renderText(subject, 12, 'semibold', toneColors.content, 2),
+                renderText(title, 20, 'bold', palette.text, 2),
+                renderText(detail, 12, 'regular', palette.textSecondary, 3),
+              ])}
+              {headlineRing && renderRing(headlineRing, 84)}
+            </HStack>,
+          );
   }
 }

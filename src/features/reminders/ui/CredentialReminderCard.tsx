@@ -75,7 +75,11 @@ export function CredentialReminderCard({
       </Pressable>
       {isExpanded && hasHours && <PaceSwitch {...switchProps} />}
       {isExpanded && hasHours && setting.paceOn && (
-        <CadenceRow cadence={setting.cadence} tier={tier} onChange={(cadence) => saveChanges({ cadence })} />
+        <CadenceRow
+          cadence={setting.cadence}
+          tier={tier}
+          onChange={(cadence) => saveChanges({ cadence })}
+        />
       )}
       {isExpanded && hasHours && <DeadlineSwitch {...switchProps} />}
       {isExpanded && <RenewalSwitch {...switchProps} hasHours={hasHours} />}

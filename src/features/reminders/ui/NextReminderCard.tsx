@@ -6,8 +6,8 @@ import { Card } from '@/shared/ui/Card';
 import { Text } from '@/shared/ui/Text';
 
 import type { Reminder } from '../lib/credentialReminders';
-import { REMINDER_HOUR } from '../lib/reminderPlan';
 import { KIND_LABELS } from '../lib/reminderOverview';
+import { REMINDER_HOUR } from '../lib/reminderPlan';
 
 interface NextReminderCardProps {
   reminder: Reminder | undefined;

@@ -1,19 +1,11 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { Tier } from '@/entities/entitlement/model';
-import {
-  type Cadence,
-  DEADLINE_OFFSETS,
-  type ReminderSetting,
-} from '@/entities/reminderSetting/model';
+import { DEADLINE_OFFSETS, type ReminderSetting } from '@/entities/reminderSetting/model';
 import type { ReminderSettingChanges } from '@/entities/reminderSetting/service';
-import { openPaywall } from '@/features/paywall/lib/openPaywall';
 import { Chip, ChipGroup } from '@/shared/ui/Chip';
 import { SwitchRow } from '@/shared/ui/lists/SwitchRow';
 
-import { canUseCadence } from '../lib/cadence';
 import { RENEWAL_OFFSETS } from '../lib/credentialReminders';
 
 interface SwitchProps {
@@ -53,18 +45,24 @@ export function DeadlineSwitch({ credentialName, onChange, setting }: SwitchProp
         onChange={(isOn) => onChange({ deadlineOffsets: isOn ? DEADLINE_OFFSETS : [] })}
       />
       {deadlineOffsets.length > 0 && (
-        <View role="group" aria-label={`Deadline reminders for ${credentialName}`} style={styles.options}><ChipGroup>
-          {DEADLINE_OFFSETS.map((offset) => (
-            <Chip
-              key={offset}
-              role="checkbox"
-              label={`${offset} days`}
-              accessibilityLabel={`${offset} days before`}
-              isSelected={deadlineOffsets.includes(offset)}
-              onPress={() => toggleOffset(offset)}
-            />
-          ))}
-        </ChipGroup></View>
+        <View
+          role="group"
+          aria-label={`Deadline reminders for ${credentialName}`}
+          style={styles.options}
+        >
+          <ChipGroup>
+            {DEADLINE_OFFSETS.map((offset) => (
+              <Chip
+                key={offset}
+                role="checkbox"
+                label={`${offset} days`}
+                accessibilityLabel={`${offset} days before`}
+                isSelected={deadlineOffsets.includes(offset)}
+                onPress={() => toggleOffset(offset)}
+              />
+            ))}
+          </ChipGroup>
+        </View>
       )}
     </View>
   );
