@@ -1,6 +1,7 @@
 import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
 
+import { openImportedFiles } from '@/features/capture/lib/openImportedFiles';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 
 // Unlike `push`, `navigate` keeps a screen that is already on top, and so keeps its draft.
@@ -17,6 +18,8 @@ export function useLaunchIntents(): void {
       runtime.services.launchIntentSource.subscribeToIntents((intent) => {
         if (intent.type === 'route') {
           openRoute(intent.route);
+        } else {
+          openImportedFiles(runtime, intent.files);
         }
       }),
     [runtime],
