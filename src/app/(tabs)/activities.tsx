@@ -1,5 +1,1 @@
-import { Text } from 'react-native';
-
-export default function ActivitiesRoute() {
-  return <Text role="heading">Activities</Text>;
-}
+export { ActivitiesScreen as default } from '@/features/activities/ui/ActivitiesScreen';

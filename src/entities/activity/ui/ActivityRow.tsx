@@ -1,3 +1,6 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
 import { CertificateThumbnail } from '@/entities/certificate/ui/CertificateThumbnail';
 import { formatNearDate } from '@/shared/lib/formatDate';
 import { formatHours } from '@/shared/lib/hours';
@@ -30,9 +33,20 @@ export function ActivityRow({ activity, hours, subtitle }: ActivityRowProps) {
         subtitle ?? [provider, formatNearDate(completedOn, today)].filter(Boolean).join(' · ')
       }
       leading={<CertificateThumbnail certificateId={certificateId} />}
-      trailing={<Text variant="bodyStrong">{formatHours(hours ?? activity.hours)}</Text>}
+      trailing={
+        <View style={styles.hours}>
+          <Text variant="bodyStrong">{formatHours(hours ?? activity.hours)}</Text>
+          {hours !== undefined && hours < activity.hours && (
+            <Text variant="caption" tone="secondary">
+              of {formatHours(activity.hours)}
+            </Text>
+          )}
+        </View>
+      }
       accessory={null}
       onPress={() => openActivity(id)}
     />
   );
 }
+
+const styles = StyleSheet.create({ hours: { alignItems: 'flex-end' } });

@@ -3,14 +3,15 @@ import type { Runtime } from '@/shared/runtime/createRuntime';
 import { memoizeByRuntime } from '@/shared/runtime/memoizeByRuntime';
 
 import type { Certificate } from '../model';
+import { selectCertificates } from './queries';
 import { renderCertificatePage } from './renderCertificatePage';
 
-export const THUMBNAIL_DIRECTORY = 'thumbnails';
+const THUMBNAIL_DIRECTORY = 'thumbnails';
 const THUMBNAIL_LONG_EDGE_PX = 240;
 
 const getThumbnailQueue = memoizeByRuntime(createSerialQueue);
 
-export const getThumbnailPath = (sha256: string) => `${THUMBNAIL_DIRECTORY}/${sha256}.jpg`;
+const getThumbnailPath = (sha256: string) => `${THUMBNAIL_DIRECTORY}/${sha256}.jpg`;
 
 async function writeThumbnail({ services }: Runtime, certificate: Certificate): Promise<void> {
   const { fileStore } = services;
@@ -46,4 +47,16 @@ export async function loadThumbnailUri(
     }
     return cache.getUri(path);
   });
+}
+
+/** A thumbnail shows personal data, so it must not outlive its certificate. */
+export async function deleteUnusedThumbnails({ services, store }: Runtime): Promise<void> {
+  const { cache } = services.fileStore;
+  const storedPaths = await cache.listFiles(THUMBNAIL_DIRECTORY);
+  const usedPaths = new Set(
+    selectCertificates(store.database).map(({ sha256 }) => getThumbnailPath(sha256)),
+  );
+  for (const path of storedPaths.filter((storedPath) => !usedPaths.has(storedPath))) {
+    await cache.deleteFile(path);
+  }
 }

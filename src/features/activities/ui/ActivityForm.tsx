@@ -156,8 +156,8 @@ export function ActivityForm({
         />
       </View>
       <LinkFields control={control} options={linkOptions} />
-      {attachment}
       <View>
+        {attachment}
         <OptionalFields control={control} values={values} linkOptions={linkOptions} />
       </View>
     </StackScreen>

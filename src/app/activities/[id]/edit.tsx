@@ -1,0 +1,1 @@
+export { EditActivityScreen as default } from '@/features/activities/ui/EditActivityScreen';

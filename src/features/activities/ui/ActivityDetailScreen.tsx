@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import type { LinkedActivity } from '@/entities/activity/model';
+import { deleteActivity, restoreActivity } from '@/entities/activity/service';
+import { reportSaveError } from '@/features/paywall/lib/openPaywall';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { Button } from '@/shared/ui/Button';
+import { Card } from '@/shared/ui/Card';
+import { navigateBack } from '@/shared/ui/screens/navigateBack';
+import { NotFoundScreen } from '@/shared/ui/screens/NotFoundScreen';
+import { StackScreen } from '@/shared/ui/screens/StackScreen';
+import { Section } from '@/shared/ui/Section';
+import { Text } from '@/shared/ui/Text';
+import { TextButton } from '@/shared/ui/TextButton';
+import { showToast } from '@/shared/ui/toast/toastStore';
+
+import { useRouteActivity } from '../lib/useRouteActivity';
+import { ActivitySummary } from './detail/ActivitySummary';
+import { CertificateSection } from './detail/CertificateSection';
+import { LinkSections } from './detail/LinkSections';
+
+export function ActivityDetailScreen() {
+  const { store } = useRuntime();
+  // Stays on screen during the exit transition, in place of the not-found state.
+  const [deletedActivity, setDeletedActivity] = useState<LinkedActivity | null>(null);
+  const activity = useRouteActivity() ?? deletedActivity;
+  if (activity === null) {
+    return <NotFoundScreen title="We can’t find that activity" />;
+  }
+
+  const deleteWithUndo = () => {
+    try {
+      const deleted = store.write((transaction) => deleteActivity(transaction, activity.id));
+      const undoDeletion = () =>
+        store.write((transaction) => restoreActivity(transaction, deleted));
+      setDeletedActivity(deleted);
+      navigateBack();
+      showToast({ message: 'Activity deleted', action: { label: 'Undo', onPress: undoDeletion } });
+    } catch (error) {
+      reportSaveError(error);
+    }
+  };
+
+  return (
+    <StackScreen
+      title="Activity"
+      trailing={
+        <TextButton
+          label="Edit"
+          onPress={() =>
+            router.navigate({ pathname: '/activities/[id]/edit', params: { id: activity.id } })
+          }
+        />
+      }
+    >
+      <ActivitySummary activity={activity} />
+      <LinkSections activity={activity} />
+      <CertificateSection activity={activity} />
+      {activity.notes ? (
+        <Section title="Notes">
+          <Card>
+            <Text selectable>{activity.notes}</Text>
+          </Card>
+        </Section>
+      ) : null}
+      <Button
+        label="Delete activity"
+        icon="trash"
+        variant="plainDanger"
+        isDisabled={deletedActivity !== null}
+        onPress={deleteWithUndo}
+      />
+    </StackScreen>
+  );
+}

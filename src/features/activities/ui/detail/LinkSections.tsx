@@ -1,0 +1,135 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { matchCredential } from '@/entities/activity/lib/matching';
+import type { LinkedActivity } from '@/entities/activity/model';
+import { saveLink } from '@/entities/activity/service';
+import { selectCredentials } from '@/entities/credential/lib/queries';
+import type { Credential } from '@/entities/credential/model';
+import { reportSaveError } from '@/features/paywall/lib/openPaywall';
+import { formatHours } from '@/shared/lib/hours';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
+import { Banner } from '@/shared/ui/Banner';
+import { Button } from '@/shared/ui/Button';
+import { ActionList } from '@/shared/ui/lists/ActionList';
+import { ListRow } from '@/shared/ui/lists/ListRow';
+import { playSaveHaptic } from '@/shared/ui/playSaveHaptic';
+import { Section } from '@/shared/ui/Section';
+import { Text } from '@/shared/ui/Text';
+
+import { describeLink, getLinkableCredentials } from '../../lib/describeLink';
+
+const COLLAPSED_ROW_COUNT = 4;
+
+export function LinkSections({ activity }: { activity: LinkedActivity }) {
+  const credentials = useRecordQuery(selectCredentials);
+  const linkableCredentials = getLinkableCredentials(activity, credentials);
+
+  return (
+    <>
+      <Section title="Counts toward">
+        {activity.links.length === 0 ? (
+          <Banner message="This activity is saved, but it doesn’t count toward a license yet." />
+        ) : (
+          <ActionList>
+            {credentials.flatMap((credential) =>
+              activity.links
+                .filter((link) => link.credentialId === credential.id)
+                .map((link) => (
+                  <LinkedRow
+                    key={credential.id}
+                    credential={credential}
+                    completedOn={activity.completedOn}
+                    hours={link.hours ?? activity.hours}
+                  />
+                )),
+            )}
+          </ActionList>
+        )}
+      </Section>
+      {linkableCredentials.length > 0 && (
+        <LinkableSection activity={activity} credentials={linkableCredentials} />
+      )}
+    </>
+  );
+}
+
+interface LinkedRowProps {
+  credential: Credential;
+  completedOn: string;
+  hours: number;
+}
+
+function LinkedRow({ completedOn, credential, hours }: LinkedRowProps) {
+  const { isCounted, text } = describeLink(credential, completedOn);
+  return (
+    <ListRow
+      isEmphasized
+      title={credential.name}
+      subtitle={text}
+      subtitleTone={isCounted ? 'secondary' : 'warning'}
+      trailing={isCounted && <Text variant="bodyStrong">{formatHours(hours)}</Text>}
+      onPress={() =>
+        router.navigate({ pathname: '/credentials/[id]', params: { id: credential.id } })
+      }
+    />
+  );
+}
+
+function LinkableSection({
+  activity,
+  credentials,
+}: {
+  activity: LinkedActivity;
+  credentials: Credential[];
+}) {
+  const { store } = useRuntime();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleCredentials = isExpanded ? credentials : credentials.slice(0, COLLAPSED_ROW_COUNT);
+
+  const linkCredential = (credentialId: string) => {
+    try {
+      store.write((transaction) =>
+        saveLink(transaction, { activityId: activity.id, credentialId, hours: null }),
+      );
+      playSaveHaptic();
+    } catch (error) {
+      reportSaveError(error);
+    }
+  };
+
+  return (
+    <Section title="Could count toward">
+      <ActionList>
+        {visibleCredentials.map((credential) => (
+          <ListRow
+            key={credential.id}
+            title={credential.name}
+            subtitle={
+              matchCredential(activity, credential) === 'matched'
+                ? 'Dates and category fit'
+                : 'Dates fit. Check that your board accepts this topic.'
+            }
+            trailing={
+              <Button
+                label="Count it"
+                accessibilityLabel={`Count it toward ${credential.name}`}
+                variant="tonal"
+                size="small"
+                onPress={() => linkCredential(credential.id)}
+              />
+            }
+          />
+        ))}
+        {visibleCredentials.length < credentials.length && (
+          <ListRow
+            title={`Show all ${credentials.length}`}
+            accessory="chevronDown"
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </ActionList>
+    </Section>
+  );
+}

@@ -1,0 +1,57 @@
+import { eq } from 'drizzle-orm';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { activityTable } from '@/entities/activity/model';
+import { ActivityRow } from '@/entities/activity/ui/ActivityRow';
+import { formatMonthYear } from '@/shared/lib/formatDate';
+import { formatHours } from '@/shared/lib/hours';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import type { Database } from '@/shared/services/database';
+import { ActionListItem } from '@/shared/ui/lists/ActionList';
+import { ScreenList } from '@/shared/ui/screens/ScreenList';
+import { SectionHeader } from '@/shared/ui/Section';
+
+import type { ActivityItem, ListItem } from '../../lib/listItems';
+
+const ESTIMATED_ROW_HEIGHT = 76;
+
+// Takes the item, not its id: each search creates new items, so React Compiler reads the row again.
+function selectListedActivity(database: Database, item: ActivityItem) {
+  return database.select().from(activityTable).where(eq(activityTable.id, item.key)).get();
+}
+
+/** Only the rows on screen read their full record. */
+function ListedActivity({ item }: { item: ActivityItem }) {
+  const activity = selectListedActivity(useRuntime().store.database, item);
+  return (
+    <ActionListItem isFirst={item.isFirst} isLast={item.isLast}>
+      {activity && <ActivityRow activity={activity} hours={item.hours} />}
+    </ActionListItem>
+  );
+}
+
+function renderItem({ index, item }: { index: number; item: ListItem }) {
+  return item.type === 'activity' ? (
+    <ListedActivity item={item} />
+  ) : (
+    <View style={index > 0 && styles.laterMonth}>
+      <SectionHeader title={formatMonthYear(item.key)} trailingText={formatHours(item.hours)} />
+    </View>
+  );
+}
+
+export function ActivityList({ items }: { items: ListItem[] }) {
+  return (
+    <ScreenList
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      recycleItems
+      renderItem={renderItem}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({ laterMonth: { paddingTop: theme.spacing.md } }));
