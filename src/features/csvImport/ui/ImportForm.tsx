@@ -60,12 +60,6 @@ export function ImportForm({
           }
         />
       </ActionList>
-      {rows && rows.rejectedRows.length > 0 && (
-        <Banner
-          tone="warning"
-          message={`${formatCount(rows.rejectedRows.length, 'row')} can’t be imported. The reasons are at the end of this page.`}
-        />
-      )}
       {ambiguousDateCell !== null && (
         <DateOrderQuestion
           cell={ambiguousDateCell}
@@ -77,6 +71,12 @@ export function ImportForm({
         <CeuQuestion
           value={choices.hoursPerCeu}
           onChange={(hoursPerCeu) => setChoices({ ...choices, hoursPerCeu })}
+        />
+      )}
+      {rows && rows.rejectedRows.length > 0 && (
+        <Banner
+          tone="warning"
+          message={`${formatCount(rows.rejectedRows.length, 'row')} can’t be imported. The reasons are at the end of this page.`}
         />
       )}
       <ColumnSection

@@ -28,7 +28,7 @@ export function CredentialRow({ progress }: { progress: Progress }) {
           {cycle.requiredHours === 0 ? (
             <Icon name="calendar" tone={getProgressTone(progress)} />
           ) : (
-            <Text variant="calloutStrong">{getEarnedPercent(progress)}%</Text>
+            <Text variant="captionStrong">{getEarnedPercent(progress)}%</Text>
           )}
         </CredentialRing>
       }
