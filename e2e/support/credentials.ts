@@ -1,0 +1,30 @@
+import { expect, type Page } from '@playwright/test';
+
+import { pickDate } from './app';
+
+/** Starts on the Dashboard and ends on the prefilled form. */
+export async function openTemplateForm(page: Page, query: string, templateName: string) {
+  await page.getByRole('button', { name: /^Add (your first|a) license$/ }).click();
+  await page.getByRole('searchbox', { name: 'Search templates' }).fill(query);
+  await page.getByRole('button', { name: templateName }).click();
+}
+
+/** Sets the expiry date (YYYY-MM-DD) in the open credential form and saves it. */
+export async function saveWithExpiryDate(page: Page, expiryDate: string) {
+  await pickDate(page, page.getByRole('button', { name: 'Expires on' }), expiryDate);
+  await page.getByRole('button', { name: 'Save license' }).click();
+}
+
+/** Starts and ends on the Dashboard. */
+export async function addCredentialFromTemplate(
+  page: Page,
+  query: string,
+  templateName: string,
+  expiryDate: string,
+) {
+  await openTemplateForm(page, query, templateName);
+  await saveWithExpiryDate(page, expiryDate);
+  await expect(page.getByRole('button', { name: 'Verify' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('heading', { name: 'Licenses' })).toBeVisible();
+}

@@ -1,0 +1,1 @@
+export { EditCycleScreen as default } from '@/features/credentials/ui/EditCycleScreen';

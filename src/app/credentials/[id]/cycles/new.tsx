@@ -1,0 +1,1 @@
+export { NewCycleScreen as default } from '@/features/credentials/ui/NewCycleScreen';

@@ -1,0 +1,1 @@
+export { CredentialDetailScreen as default } from '@/features/credentials/ui/CredentialDetailScreen';

@@ -1,0 +1,1 @@
+export { TemplatePickerScreen as default } from '@/features/credentials/ui/TemplatePickerScreen';

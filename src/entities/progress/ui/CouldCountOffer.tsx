@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { isInCycle } from '@/entities/credential/lib/cycleDates';
+import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
+import { Card } from '@/shared/ui/Card';
+import { Icon } from '@/shared/ui/Icon';
+import { Text } from '@/shared/ui/Text';
+
+import { type CandidateFilter, describeCandidates, selectCandidates } from '../lib/couldCount';
+import { useCredentialTotals } from '../lib/useCredentialTotals';
+import { CouldCountSheet } from './CouldCountSheet';
+
+/** Renders nothing without candidates, and one muted line when they would reduce no deficit. */
+export function CouldCountOffer({ activityIds, credential, cycle }: CandidateFilter) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const candidates = useRecordQuery((database) =>
+    selectCandidates(database, { activityIds, credential, cycle }),
+  );
+  const totals = useCredentialTotals().find((entry) => entry.credential.id === credential.id);
+
+  if (candidates.length === 0) {
+    return null;
+  }
+
+  const isProminent = totals?.cycleTotals.some(
+    (cycleTotals) =>
+      cycleTotals.deficitHours > 0 &&
+      candidates.some((candidate) => isInCycle(cycleTotals.cycle, candidate.completedOn)),
+  );
+  const title = `${describeCandidates(candidates)} could count`;
+
+  return (
+    <>
+      <Card
+        tone={isProminent ? 'accent' : undefined}
+        accessibilityLabel={`${title} toward ${credential.name}`}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.card}
+      >
+        <View style={styles.text}>
+          <Text
+            variant={isProminent ? 'bodyStrong' : 'callout'}
+            tone={isProminent ? 'primary' : 'secondary'}
+          >
+            {title}
+          </Text>
+          {(isProminent || activityIds) && (
+            <Text variant="caption" tone="secondary">
+              {`The dates fit ${credential.name}.`}
+            </Text>
+          )}
+        </View>
+        <Icon name="chevronRight" size={16} tone={isProminent ? 'accent' : 'secondary'} />
+      </Card>
+      {isSheetOpen && (
+        <CouldCountSheet
+          credential={credential}
+          candidates={candidates}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.md,
+    paddingVertical: theme.spacing.md + theme.spacing.xxs,
+  },
+  text: { flex: 1, gap: theme.spacing.xxs },
+}));

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+
+import { getProgress } from '@/entities/progress/lib/progress';
+import { useToday } from '@/shared/runtime/useToday';
+import { Button } from '@/shared/ui/Button';
+import { NotFoundScreen } from '@/shared/ui/screens/NotFoundScreen';
+import { StackScreen } from '@/shared/ui/screens/StackScreen';
+import { TextButton } from '@/shared/ui/TextButton';
+
+import { useRouteCredential } from '../lib/useRouteCredential';
+import { CycleSelector } from './detail/CycleSelector';
+import { DetailList } from './detail/DetailList';
+
+export function CredentialDetailScreen() {
+  const today = useToday();
+  const { cycleIndex, totals } = useRouteCredential();
+  if (!totals) {
+    return <NotFoundScreen />;
+  }
+  const { archivedAt, cycles, id, name } = totals.credential;
+  const progress = getProgress(totals, today, cycleIndex);
+
+  return (
+    <StackScreen
+      title={cycles.length > 1 ? <CycleSelector totals={totals} progress={progress} /> : name}
+      isScrollable={false}
+      trailing={
+        <TextButton
+          label="Edit"
+          onPress={() => router.navigate({ pathname: '/credentials/[id]/edit', params: { id } })}
+        />
+      }
+      footer={
+        archivedAt === null && (
+          <Button label="Add CE" icon="scan" onPress={() => router.navigate('/capture')} />
+        )
+      }
+    >
+      <DetailList key={progress.cycle.cycleIndex} progress={progress} />
+    </StackScreen>
+  );
+}

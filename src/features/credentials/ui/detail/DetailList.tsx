@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { ActivityRow } from '@/entities/activity/ui/ActivityRow';
+import type { Progress } from '@/entities/progress/model';
+import { CouldCountOffer } from '@/entities/progress/ui/CouldCountOffer';
+import { findTemplate } from '@/entities/template/service';
+import { FormNote } from '@/features/activities/ui/form/FormNote';
+import { formatCount } from '@/shared/lib/formatCount';
+import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
+import { Card } from '@/shared/ui/Card';
+import { ActionListItem } from '@/shared/ui/lists/ActionList';
+import { ListRow } from '@/shared/ui/lists/ListRow';
+import { ScreenList } from '@/shared/ui/screens/ScreenList';
+import { SectionHeader } from '@/shared/ui/Section';
+import { Text } from '@/shared/ui/Text';
+
+import {
+  type ActivityItem,
+  getActivityItems,
+  getActivitySections,
+  type SectionName,
+  selectLinkedActivities,
+} from '../../lib/activityItems';
+import { TemplateNotes } from '../TemplateNotes';
+import { CredentialActions } from './CredentialActions';
+import { CredentialFacts } from './CredentialFacts';
+import { DeficitCard } from './DeficitCard';
+import { LifecycleBanner } from './LifecycleBanner';
+import { ProgressSummary } from './ProgressSummary';
+import { RequirementSections } from './RequirementSections';
+import { VerificationRow } from './VerificationRow';
+
+const ESTIMATED_ROW_HEIGHT = 72;
+
+interface ActivityItemViewProps {
+  item: ActivityItem;
+  onExpand: (sectionName: SectionName) => void;
+}
+
+function ActivityItemView({ item, onExpand }: ActivityItemViewProps) {
+  switch (item.type) {
+    case 'activity':
+      return (
+        <ActionListItem isFirst={item.isFirst} isLast={item.isLast}>
+          <ActivityRow {...item.entry} />
+        </ActionListItem>
+      );
+    case 'expander':
+      return (
+        <ActionListItem isFirst={false} isLast>
+          <ListRow
+            title={`Show all ${item.rowCount}`}
+            accessory="chevronDown"
+            onPress={() => onExpand(item.sectionName)}
+          />
+        </ActionListItem>
+      );
+    case 'uncountedHeader':
+      return (
+        <View style={styles.spacedHeader}>
+          <SectionHeader title="Not counted" />
+        </View>
+      );
+  }
+}
+
+export function DetailList({ progress }: { progress: Progress }) {
+  const { credential, cycle, deficitHours } = progress;
+  const [expandedNames, setExpandedNames] = useState<SectionName[]>([]);
+  const activities = useRecordQuery((database) => selectLinkedActivities(database, credential.id));
+  const sections = getActivitySections(activities, progress);
+  const template = findTemplate(credential.templateId);
+  const offer = <CouldCountOffer credential={credential} cycle={cycle} />;
+
+  return (
+    <ScreenList
+      data={getActivityItems(sections, expandedNames)}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      renderItem={({ item }) => (
+        <ActivityItemView
+          item={item}
+          onExpand={(name) => setExpandedNames((names) => [...names, name])}
+        />
+      )}
+      ListHeaderComponent={
+        <View style={styles.stack}>
+          <ProgressSummary progress={progress} />
+          <LifecycleBanner progress={progress} />
+          <DeficitCard progress={progress} />
+          {deficitHours > 0 && offer}
+          <VerificationRow credential={credential} />
+          <RequirementSections progress={progress} />
+          <View>
+            <SectionHeader title="Counted this cycle" />
+            {sections.counted.length === 0 && (
+              <Card>
+                <Text variant="callout" tone="secondary">
+                  Nothing yet. CE dated within this cycle shows up here.
+                </Text>
+              </Card>
+            )}
+          </View>
+        </View>
+      }
+      ListFooterComponent={
+        <View style={[styles.stack, styles.spacedHeader]}>
+          {sections.otherCycleCount > 0 && (
+            <FormNote
+              text={`${formatCount(sections.otherCycleCount, 'activity counts', 'activities count')} toward another cycle. Choose it at the top.`}
+            />
+          )}
+          {deficitHours === 0 && offer}
+          {template && <TemplateNotes template={template} />}
+          <CredentialFacts credential={credential} />
+          <CredentialActions progress={progress} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  stack: { gap: theme.spacing.md },
+  spacedHeader: { paddingTop: theme.spacing.md },
+}));
