@@ -1,15 +1,11 @@
 import { and, eq, inArray } from 'drizzle-orm';
 
+import { getActivityKey } from '@/entities/activity/lib/activityKey';
 import { isLiveActivity, selectActivities } from '@/entities/activity/lib/queries';
 import { activityTable, type LinkedActivity } from '@/entities/activity/model';
 import { selectStagedItems } from '@/entities/staged/lib/queries';
 import { OPEN_STATUSES, type Staged, stagedTable } from '@/entities/staged/model';
-import { groupBy } from '@/shared/lib/groupBy';
-import { normalizeText } from '@/shared/lib/normalizeText';
 import type { Database } from '@/shared/services/database';
-
-/** A PDF, a photo and a typed entry of one title differ in quotes, dashes and spaces. */
-const getTitleKey = (title: string) => normalizeText(title).replace(/[^\p{L}\p{N}]/gu, '');
 
 export function findActivityWithCertificate(
   database: Database,
@@ -46,15 +42,17 @@ export function findPossibleDuplicateIds(database: Database, items: Staged[]): (
     .from(activityTable)
     .where(and(isLiveActivity, inArray(completedOn, [...new Set(dates)])))
     .all();
-  const activitiesByDate = groupBy(activities, (activity) => activity.completedOn);
+  const idsByKey = new Map(activities.map((activity) => [getActivityKey(activity), activity.id]));
 
   return items.map(({ fields }) => {
     if (!fields?.title.value || !fields.completedOn.value) {
       return null;
     }
-    const titleKey = getTitleKey(fields.title.value);
-    const candidates = activitiesByDate.get(fields.completedOn.value) ?? [];
-    return candidates.find((activity) => getTitleKey(activity.title) === titleKey)?.id ?? null;
+    const key = getActivityKey({
+      title: fields.title.value,
+      completedOn: fields.completedOn.value,
+    });
+    return idsByKey.get(key) ?? null;
   });
 }
 

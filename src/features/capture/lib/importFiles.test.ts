@@ -1,3 +1,4 @@
+import { PDFDocument } from 'pdf-lib';
 import { describe, expect, it } from 'vitest';
 
 import { selectActivities } from '@/entities/activity/lib/queries';
@@ -100,6 +101,20 @@ describe('importFiles', () => {
     expect(selectCertificates(runtime.store.database)).toMatchObject([
       { id: staged?.certificateId },
     ]);
+  });
+
+  it('fails a PDF that holds no course details', async () => {
+    const runtime = await createTestRuntime();
+    const document = await PDFDocument.create();
+    document.addPage([100, 100]);
+    const [staged] = await runImport(runtime, [
+      await pickBytes(runtime, 'blank.pdf', await document.save()),
+    ]);
+
+    expect(staged).toMatchObject({
+      status: 'failed',
+      error: expect.stringContaining('No course details'),
+    });
   });
 
   it('refuses 501 files and stages none', async () => {

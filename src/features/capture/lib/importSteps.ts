@@ -19,6 +19,8 @@ const MAX_ATTEMPT_COUNT = 2;
 
 const STORE_FAILURE_MESSAGE =
   'This file couldn’t be copied. Check that your phone has free storage and import it again.';
+const NO_FIELDS_MESSAGE =
+  'No course details were found. It may be too blurry, or not a certificate.';
 const READ_FAILURE_MESSAGE = 'This file couldn’t be read after two tries.';
 
 function selectKnownProviders(database: Database): string[] {
@@ -64,6 +66,13 @@ async function readFile({ services, store, todayStore }: Runtime, staged: Staged
     { uri, mime: certificate.mime, pageCount },
     { today: todayStore.getState(), knownProviders: selectKnownProviders(store.database) },
   );
+  if (
+    [fields.title, fields.provider, fields.hours, fields.completedOn].every(
+      ({ value }) => value === null,
+    )
+  ) {
+    throw new ExpectedError('noFields', NO_FIELDS_MESSAGE, `staged row (${id}) has no field value`);
+  }
 
   const shouldFile = staged.canAutoFile && getConfidentFields({ certificateId, fields }) !== null;
   store.write((transaction) =>

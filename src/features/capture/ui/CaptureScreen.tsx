@@ -12,6 +12,7 @@ import { showToast } from '@/shared/ui/toast/toastStore';
 
 import { openImportedFiles } from '../lib/openImportedFiles';
 import { useCameraPermission } from '../lib/useCameraPermission';
+import { CaptureIntroduction } from './CaptureIntroduction';
 
 function reportPickerError(error: unknown): void {
   logError(error);
@@ -62,11 +63,7 @@ export function CaptureScreen() {
           }}
         />
       ) : (
-        <StateView
-          illustration="reading"
-          title="Add a certificate"
-          message="We read the title, hours and date right on your phone. Choose several, and the clear ones file themselves."
-        />
+        <CaptureIntroduction />
       )}
       <ActionList>
         {!isDenied && (

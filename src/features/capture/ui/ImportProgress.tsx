@@ -12,7 +12,7 @@ export function ImportProgress({ summary }: { summary: ImportSummary }) {
     <View style={styles.container}>
       <View style={styles.labels}>
         <Text variant="calloutStrong">{formatSummaryTitle(summary)}</Text>
-        <Text variant="callout" tone="secondary">
+        <Text variant="caption" tone="secondary">
           {formatSummaryCounts(summary)}
         </Text>
       </View>
@@ -27,10 +27,11 @@ export function ImportProgress({ summary }: { summary: ImportSummary }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  container: { flexGrow: 1, flexShrink: 1, gap: theme.spacing.sm },
+  container: { gap: theme.spacing.sm },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: theme.spacing.md,
   },
