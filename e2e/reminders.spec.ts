@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getScheduledNotifications, openApp, reloadApp, runDevAction, test } from './support';
+import {
+  expect,
+  getScheduledNotifications,
+  openApp,
+  reloadApp,
+  runDevAction,
+  test,
+} from './support';
 import { saveWithExpiryDate } from './support/credentials';
 
 const SAMPLE_OPTIONS = {

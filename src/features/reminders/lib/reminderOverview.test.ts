@@ -1,22 +1,17 @@
 import { expect, test } from 'vitest';
 
-import { getCredentialTotals } from '@/entities/progress/lib/cycleTotals';
 import { createDefaultReminderSetting } from '@/entities/reminderSetting/model';
 import type { ReminderSettingChanges } from '@/entities/reminderSetting/service';
 import type { CalendarDate } from '@/shared/lib/calendarDate';
-import { twoYearCredential } from '@dev/testing/factories';
-import { createCredit, toCredential } from '@dev/testing/progressFactories';
+import { createTwoYearTotals } from '@dev/testing/reminderFactories';
 
 import type { ReminderSource } from './credentialReminders';
 import { describeNextReminder } from './reminderOverview';
 import { planReminders } from './reminderPlan';
 
 function createSource(hours: number, changes: ReminderSettingChanges = {}): ReminderSource {
-  const credential = toCredential(twoYearCredential);
-  return {
-    totals: getCredentialTotals(credential, [createCredit(hours, credential.cycleStart)]),
-    setting: { ...createDefaultReminderSetting(credential.id), ...changes },
-  };
+  const totals = createTwoYearTotals(hours);
+  return { totals, setting: { ...createDefaultReminderSetting(totals.credential.id), ...changes } };
 }
 
 function getText(source: ReminderSource, today: CalendarDate, otherSources: ReminderSource[] = []) {

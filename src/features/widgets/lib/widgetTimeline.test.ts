@@ -1,7 +1,5 @@
 import { expect, test } from 'vitest';
 
-import type { Credential } from '@/entities/credential/model';
-import { getCredentialTotals } from '@/entities/progress/lib/cycleTotals';
 import type { CredentialTotals } from '@/entities/progress/model';
 import { type CalendarDate, toLocalDate } from '@/shared/lib/calendarDate';
 import {
@@ -10,20 +8,18 @@ import {
   texasCredential,
   twoYearCredential,
 } from '@dev/testing/factories';
-import { createCredit, toCredential } from '@dev/testing/progressFactories';
+import { toCredential } from '@dev/testing/progressFactories';
+import { createTotals } from '@dev/testing/reminderFactories';
 
 import { createWidgetTimeline } from './widgetTimeline';
-
-const createTotals = (credential: Credential, hours = 0) =>
-  getCredentialTotals(credential, [createCredit(hours, credential.cycleStart)]);
 
 const createTimeline = (totalsList: CredentialTotals[], today: CalendarDate) =>
   createWidgetTimeline(totalsList, 'teal', toLocalDate(today, 12).getTime());
 
 test('the first entry has the headline, and the ring of its credential first', async () => {
   const totalsList = [
-    createTotals(toCredential({ ...floridaCredential, categoryMinimums: [] }), 24),
-    createTotals(toCredential(texasCredential), 5),
+    createTotals(toCredential({ ...floridaCredential, categoryMinimums: [] }), { general: 24 }),
+    createTotals(toCredential(texasCredential), { general: 5 }),
   ];
 
   const entries = await createTimeline(totalsList, '2027-01-10');
@@ -50,7 +46,7 @@ test('the first entry has the headline, and the ring of its credential first', a
 
 test('the headline changes on the day when the credential falls behind', async () => {
   const entries = await createTimeline(
-    [createTotals(toCredential(twoYearCredential), 15)],
+    [createTotals(toCredential(twoYearCredential), { general: 15 })],
     '2028-01-16',
   );
 
@@ -70,7 +66,7 @@ test('entries start now and then at local midnight, across a daylight-saving cha
 
 test('the last entry has no status and no ring', async () => {
   const entries = await createTimeline(
-    [createTotals(toCredential(texasCredential), 20)],
+    [createTotals(toCredential(texasCredential), { general: 20 })],
     '2027-01-10',
   );
 
@@ -101,7 +97,7 @@ test('a credential without required hours shows its remaining days', async () =>
 test('a registry problem replaces the status of a complete credential', async () => {
   const credential = toCredential({ ...texasCredential, verifyResult: 'problem' });
 
-  const entries = await createTimeline([createTotals(credential, 20)], '2027-01-10');
+  const entries = await createTimeline([createTotals(credential, { general: 20 })], '2027-01-10');
 
   expect(entries[0]?.content.rings).toMatchObject([
     { statusLabel: 'Registry problem', tone: 'danger' },
