@@ -29,16 +29,16 @@ export interface Amount extends Span {
   isRange: boolean;
 }
 
-/** Captures the number and the upper end of a range, and skips a repetition such as "two (2)". */
+/** Captures the number and the upper end of a range, and skips the rest of "two (2)" and "4 of 6". */
 const NUMBER_PATTERN = new RegExp(
-  String.raw`(?<![\w.,/#$]|\w-|\d[–:])(?!0\d)(${NUMBER})(?: \(${NUMBER}\))?(?: ?(?:[-–]|to) ?(${NUMBER}))?(?![\d%/]|[.,:-]\d|(?:st|nd|rd|th)\b)`,
+  String.raw`(?<![\w.,/#$]|\w-|\d[–:])(?!0\d)(${NUMBER})(?: \(${NUMBER}\)| (?:out )?of (?:the |a )?(?:possible |total of |maximum of )?${NUMBER}(?! \w+ (?:is|are)))?(?: ?(?:[-–]|to) ?(${NUMBER}))?(?![\d%/]|[.,:-]\d|(?:st|nd|rd|th)\b)`,
   'gi',
 );
 const STOP_WORD = joinTerms`
   years?, months?, weeks?, days?, to, the, for, on, is, are, was, has, at, by, with, from, an?, per,
   this, that, am, pm, which`;
 const UNIT_PHRASE = new RegExp(
-  String.raw`^\)?[ -]?((?:(?!${STOP_WORD} )[A-Za-z(&][A-Za-z/&™®.'’()+-]* ){0,7}?\(?(?:[A-Za-z]+[/-])?${UNIT_WORD}(?:[ /-]${UNIT_WORD}){0,3})(?:\(s\))?(?:TM)?(?![A-Za-z])`,
+  String.raw`^\)?[ -]?((?:(?!${STOP_WORD} )[A-Za-z(&][A-Za-z/&™®.'’()+-]*(?:(?<=materials?),)? ){0,7}?\(?(?:[A-Za-z]+[/-])?${UNIT_WORD}(?:[ /-]${UNIT_WORD}){0,3})(?:\(s\))?(?:TM)?(?![A-Za-z])`,
   'i',
 );
 /** "1 hour 45 minutes", "1h 45m", and "1:45" or "42 m" after a label such as "Duration". */

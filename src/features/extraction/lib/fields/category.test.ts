@@ -24,6 +24,10 @@ describe('category', () => {
     ['Annual Update', '4 CPE credits in Auditing', 'accounting-auditing'],
     ['Annual Update', 'Field of study\tRegulatory Ethics', 'ethics'],
     ['Annual Update', 'Field of study: Taxes', 'general'],
+    ['Annual Update', 'Category A\n+Synergy CERP', 'cerp-a'],
+    ['Annual Update', '1.5 ARRT Category A credits', 'general'],
+    ['Annual Update', 'Total hours: 2\nEthics hours: 0', 'general'],
+    ['Annual Update', 'Credit type: ☒ General ☐ Ethics', 'general'],
     ['Annual Update', 'NCCP component: Local/State', 'ems-local'],
     ['Annual Update', 'Talent Triangle: Ways of Working', 'pmi-ways-of-working'],
     ['Annual Update', 'Synergy CERP Category B', 'cerp-b'],
@@ -41,6 +45,8 @@ describe('category', () => {
   });
 
   it.each([
+    ['Annual Update', 'Credit type\tGeneral\tEthics', 'general', 'May count toward a topic'],
+    ['Annual Update', '2 hours, including ethics', 'general', 'May count toward a topic'],
     ['Conflicts of Interest', '', 'ethics', 'Guessed from the title'],
     ['Ethics at the End of Life', '', 'ethics', 'Names more than one topic'],
     ['Ethics in Mergers', '1.0 general credit', 'general', 'The title and the credit type differ'],

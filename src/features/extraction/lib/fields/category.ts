@@ -11,8 +11,14 @@ import {
   limitField,
 } from '../scoring';
 import { CATEGORY_LABEL } from '../vocabulary/labels';
+import { isOrganizationName } from '../vocabulary/organizations';
 import { joinTerms } from '../vocabulary/terms';
-import { findHintedTopics, findPlainTopics, findPrintedTopics } from '../vocabulary/topics';
+import {
+  findHintedTopics,
+  findPlainTopics,
+  findPrintedTopics,
+  GENERAL_CREDIT_TYPE,
+} from '../vocabulary/topics';
 import type { AnalyzedPage } from './analyzePage';
 import type { CreditTopics } from './hours';
 
@@ -24,6 +30,7 @@ const EVIDENCE = {
   severalTopics: { score: 0.6, reason: 'Names more than one topic' },
   split: { score: 0.6, reason: 'Hours are split across topics' },
   printedOtherwise: { score: 0.7, reason: 'The title and the credit type differ' },
+  possibleTopic: { score: 0.7, reason: 'May count toward a topic' },
   noTitle: { score: 0.5, reason: 'No topic found' },
 } satisfies Record<string, Evidence>;
 
@@ -42,12 +49,17 @@ const TOPIC_STATEMENT = new RegExp(
     in the (?:subject |content )?(?:area|field|category) of, for the (?=(?:\S+ ){1,4}(?:course|requirement)\n)`}`,
   'gi',
 );
-const CERP_CATEGORY = /\b(?:cerps?\W{1,3}category|category(?= [abc]\W{1,3}cerp))\W{1,3}([abc])\b/gi;
+const MAX_OPTION_WORD_COUNT = 3;
+const UNCHECKED_OPTION = /(?:[☐□]|\[ ?\])[^☒☑✓✔[]*/g;
+const TOPIC_CREDIT =
+  /\b(?:ethics|pharmacology|professionalism) (?:credits?|hours?)|\bincluding (?:legal )?(?:ethics|pharmacology)/gi;
+const CERP_CATEGORY = /\b(?:[Cc]ategory|CATEGORY|CERP)\W{1,3}([ABC])\b/g;
 
 const createCandidates = (categories: CategoryId[], { start, end }: Span, evidence: Evidence) =>
   categories.map((value): Candidate<CategoryId> => ({ value, start, end, evidence: [evidence] }));
 
 function proposePrintedCategories(page: AnalyzedPage, labeledSpans: Span[]) {
+  const hasCerp = /\bCERPs?\b|Synergy/.test(page.text) && !/ADA CERP/.test(page.text);
   const proposeMatches = (
     pattern: RegExp,
     findCategories: (match: RegExpExecArray) => CategoryId[],
@@ -57,10 +69,16 @@ function proposePrintedCategories(page: AnalyzedPage, labeledSpans: Span[]) {
     );
   return [
     ...labeledSpans.flatMap((span) =>
-      createCandidates(findPrintedTopics(getSpanText(page, span)), span, EVIDENCE.printed),
+      createCandidates(
+        findPrintedTopics(getSpanText(page, span).replace(UNCHECKED_OPTION, '')),
+        span,
+        EVIDENCE.printed,
+      ),
     ),
     ...proposeMatches(ACPE_TOPIC, (match) => [ACPE_CATEGORIES[match[1]!]!]),
-    ...proposeMatches(CERP_CATEGORY, (match) => [`cerp-${match[1]!.toLowerCase()}`]),
+    ...proposeMatches(CERP_CATEGORY, (match) =>
+      hasCerp ? [`cerp-${match[1]!.toLowerCase()}`] : [],
+    ),
     ...proposeMatches(TOPIC_STATEMENT, (match) =>
       /(?:not|n[’']t) $/.test(page.text.slice(Math.max(0, match.index - 4), match.index))
         ? []
@@ -74,6 +92,19 @@ function proposeTitleCategories(title: Candidate<string>) {
     ...createCandidates(findPlainTopics(title.value), title, EVIDENCE.namedInTitle),
     ...createCandidates(findHintedTopics(title.value), title, EVIDENCE.hintedInTitle),
   ];
+}
+
+/** Returns the topics of tick boxes and of credit wording that has no readable amount. */
+function findUnquantifiedTopics(page: AnalyzedPage, title?: Span): CategoryId[] {
+  const options = page.blocks.filter(
+    (block) =>
+      block.text.split(' ').length <= MAX_OPTION_WORD_COUNT &&
+      !isOrganizationName(block.text) &&
+      !/^[☐□]/.test(block.text),
+  );
+  return [...options, ...[...page.text.matchAll(TOPIC_CREDIT)].map((match) => getMatchSpan(match))]
+    .filter((span) => !(title && hasOverlap(span, title)))
+    .flatMap((span) => findPlainTopics(getSpanText(page, span)));
 }
 
 const createGeneralField = (evidence: Evidence) =>
@@ -98,13 +129,23 @@ export function extractCategory(
   ];
   const titleCandidates = title ? proposeTitleCategories(title) : [];
   const best = chooseCandidate([...printedCandidates, ...titleCandidates], EVIDENCE.severalTopics);
+  const hasOtherTopic =
+    (best?.value ?? GENERAL_CATEGORY) === GENERAL_CATEGORY &&
+    findUnquantifiedTopics(page, title).some(
+      (topic) => !creditTopics?.zeroCategories.includes(topic),
+    );
+  const doubts = includeIf(hasOtherTopic, EVIDENCE.possibleTopic);
   if (!best) {
-    return createGeneralField(title ? EVIDENCE.noTopic : EVIDENCE.noTitle);
+    return limitField(createGeneralField(title ? EVIDENCE.noTopic : EVIDENCE.noTitle), doubts);
   }
   const isContradicted =
     printedCandidates.length === 0
-      ? labeledSpans.some((span) => /^general\b/i.test(getSpanText(page, span)))
+      ? labeledSpans.some((span) => GENERAL_CREDIT_TYPE.test(getSpanText(page, span)))
       : best.value === GENERAL_CATEGORY && findPlainTopics(title?.value ?? '').length > 0;
-  const evidence = [...best.evidence, ...includeIf(isContradicted, EVIDENCE.printedOtherwise)];
+  const evidence = [
+    ...best.evidence,
+    ...doubts,
+    ...includeIf(isContradicted, EVIDENCE.printedOtherwise),
+  ];
   return createField(page, { ...best, evidence });
 }

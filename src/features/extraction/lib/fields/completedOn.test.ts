@@ -12,7 +12,7 @@ describe('a completion date that passes', () => {
     'March 4th, 2026',
     'Wednesday, 04th March 2026',
     '4 march, 2026',
-    'Mar 4, 2026 at 02:14AM UTC',
+    '\nMar 4, 2026 at 02:14AM UTC',
     'Given this 4th day of March, 2026',
     'this fourth day of March, 2026',
     '2026-03-04',
@@ -41,6 +41,8 @@ describe('a completion date that passes', () => {
     'Activity available January 1, 2026 - December 31, 2027\nCompleted March 4, 2026',
     'April 2, 2026\nThis confirms that on March 4, 2026 you completed our workshop.',
     'Spring Forum 2026\nDate completed\tMarch 4',
+    'March 4, 2026\nProvider approval period: 05/12/2024 – 05/12/2027',
+    'Exam submitted: 03/04/26\nActivity expires: 01/15/27',
     'UAN 0998-0000-25-011-H03-P\nMarch 4, 2026',
   ])('reads %j as 2026-03-04', (text) => {
     expect(extractDate(text)).toEqual({ value: '2026-03-04', reason: null });
@@ -76,6 +78,7 @@ describe('a completion date that needs review', () => {
       '2026-11-02',
       'The completion date is hard to read',
     ],
+    ['© 2026 Alder\nCompleted: March 4', null, 'No completion date found'],
     ['Start date: March 4, 2026', '2026-03-04', 'This may be the start date'],
     ['Completed: March 4, 2006', '2006-03-04', 'This date is unusually old'],
     [

@@ -12,11 +12,13 @@ import {
   includeIf,
 } from '../scoring';
 import { ACTIVITY_NOUN } from '../vocabulary/labels';
+import { MONTH } from '../vocabulary/months';
 import { compileTerms } from '../vocabulary/terms';
 import type { DateMention } from './dateMentions';
 import { type DateOrder, getDateOrder } from './dateOrder';
 
-type DateRole = 'completion' | 'event' | 'generic' | 'issue' | 'start' | 'unlabeled' | 'unrelated';
+type DateRole =
+  'completion' | 'event' | 'generic' | 'issue' | 'start' | 'unlabeled' | 'unrelated' | 'window';
 
 /** The first pattern that matches a date's label decides its role. */
 const ROLE_CUES: [DateRole, RegExp][] = [
@@ -29,7 +31,7 @@ const ROLE_CUES: [DateRole, RegExp][] = [
       birth(?:date)?, d\.?o\.?b, born, approval, approved(?: on| from| through)?(?=\W*$), effective,
       accredit(?:ed|ation) (?:through|period|term|from), available, terminat[a-z]*, enroll?(?:ed|ment),
       regist(?:ered|ration)(?: on| date)?(?=\W*$), purchased?, order(?:ed)?, paid, payment, invoice,
-      recorded, recording, original(?:ly)?, report(?:ed|ing)?(?: on| date| to| by), submitted, as of,
+      recorded, recording, original(?:ly)?, report(?:ed|ing)?(?: on| date| to| by), submitted to, as of,
       since, hired?, next, before, no later than, by(?=\W*$), cycle, period, fax(?:ed)?, sent, reissued`,
   ],
   ['start', compileTerms`start(?:ed|ing|s)?, beg[aiu]n(?:ning|s)?, commenced, assigned`],
@@ -49,12 +51,14 @@ const ROLE_CUES: [DateRole, RegExp][] = [
   [
     'event',
     compileTerms`
-      complet(?:ed|ing|ion), attend(?:ed|ing|ance), participat(?:ed|ing|ion), held, conducted, viewed, taken,
+      complet(?:ed|ing|ion), attend(?:ed|ing|ance), participat(?:ed|ing|ion), held, conducted, viewed, taken, (?:exam|test|quiz|evaluation) (?:submitted|date),
       earned, presented, offered, given, delivered, took place, ${ACTIVITY_NOUN}(?:\(s\))? dates?,
       dates?(?:\(s\))? of (?:the )?${ACTIVITY_NOUN}, on(?: the| this)?(?=\W*$)`,
   ],
   ['generic', compileTerms`dates?, when`],
 ];
+
+const ACTIVITY_WINDOW = 'Shows a date range, not your completion date';
 
 const ROLE_EVIDENCE: Record<Exclude<DateRole, 'unrelated'>, Evidence> = {
   completion: { score: 0.98 },
@@ -63,12 +67,13 @@ const ROLE_EVIDENCE: Record<Exclude<DateRole, 'unrelated'>, Evidence> = {
   unlabeled: { score: 0.87 },
   issue: { score: 0.86 },
   start: { score: 0.5, reason: 'This may be the start date' },
+  window: { score: 0.4, reason: ACTIVITY_WINDOW },
 };
 
 const DOUBTS = {
   severalDates: { score: 0.6, reason: 'Shows several dates' },
   swappable: { score: 0.6, reason: 'Day and month could be swapped' },
-  activityWindow: { score: 0.6, reason: 'Shows a date range, not your completion date' },
+  activityWindow: { score: 0.6, reason: ACTIVITY_WINDOW },
   unreadLabel: { score: 0.5, reason: 'The completion date is hard to read' },
   unknownLabel: { score: 0.7, reason: 'This may not be the completion date' },
   veryOld: { score: 0.6, reason: 'This date is unusually old' },
@@ -76,9 +81,13 @@ const DOUBTS = {
 
 const MAX_COURSE_DAY_COUNT = 120;
 const MAX_AGE_DAY_COUNT = 15 * 365;
+const MARGIN_HEIGHT = 0.05;
+const MAIL_HEADER_BOTTOM = 0.16;
 const LABEL_WORD_COUNT = 6;
 const WEEKDAY = /\b(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?\b[.,]?/gi;
-const COMPLETION_LABEL = compileTerms`completion date, date (?:of completion|completed), completed on`;
+const COMPLETION_LABEL = compileTerms`
+  completion date, date (?:of completion|completed|attended), completed on,
+  (?:in|during|held|completed:?) (?:the )?(?:${MONTH}|spring|summer|fall|winter)\.?(?: \w+)?,? 20\d\d`;
 
 const findRole = (label: string) => ROLE_CUES.find(([, pattern]) => pattern.test(label))?.[0];
 
@@ -119,6 +128,13 @@ function chooseReading(mention: DateMention, order: DateOrder, today: CalendarDa
 const isActivityWindow = ({ rangeStartDate, date }: DateMention) =>
   rangeStartDate !== undefined && countDaysBetween(rangeStartDate, date) > MAX_COURSE_DAY_COUNT;
 
+/** A browser, a fax machine or a mail app prints the day of printing or sending there. */
+function isInMargin(page: Page, mention: DateMention): boolean {
+  const { top, bottom } = getLineAt(page, mention.start);
+  const hasTime = /^,? (?:at )?\d{1,2}:\d\d/.test(getTextAfter(page, mention.end));
+  return top < (hasTime ? MAIL_HEADER_BOTTOM : MARGIN_HEIGHT) || bottom > 1 - MARGIN_HEIGHT;
+}
+
 interface DateCandidate extends Candidate<CalendarDate> {
   role: DateRole;
 }
@@ -127,10 +143,11 @@ function proposeDates(page: Page, mentions: DateMention[], today: CalendarDate):
   const order = getDateOrder(page.text, mentions);
   return mentions.flatMap((mention, index) => {
     const label = getDateLabel(page, mention, mentions[index - 1]?.end ?? 0);
-    const role = findRole(label) ?? 'unlabeled';
-    if (role === 'unrelated' || (isActivityWindow(mention) && role !== 'completion')) {
+    const labelRole = findRole(label) ?? (isInMargin(page, mention) ? 'unrelated' : 'unlabeled');
+    if (labelRole === 'unrelated') {
       return [];
     }
+    const role = isActivityWindow(mention) && labelRole !== 'completion' ? 'window' : labelRole;
     const { value, isSwappable } = chooseReading(mention, order, today);
     const evidence = [
       ROLE_EVIDENCE[role],
@@ -157,7 +174,8 @@ export function extractCompletedOn(
   mentions: DateMention[],
   today: CalendarDate,
 ): StagedField<CalendarDate> {
-  const best = chooseDate(proposeDates(page, mentions, today));
+  const candidates = proposeDates(page, mentions, today);
+  const best = chooseDate(candidates);
   if (!best) {
     return createMissingField('No completion date found');
   }
@@ -168,7 +186,10 @@ export function extractCompletedOn(
   const evidence = [
     ...best.evidence,
     ...includeIf(isIndirect && COMPLETION_LABEL.test(page.text), DOUBTS.unreadLabel),
-    ...includeIf(isIndirect && mentions.some(isActivityWindow), DOUBTS.activityWindow),
+    ...includeIf(
+      isIndirect && candidates.some(({ role }) => role === 'window'),
+      DOUBTS.activityWindow,
+    ),
   ];
   return createField(page, { ...best, evidence });
 }

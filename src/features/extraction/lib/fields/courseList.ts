@@ -1,4 +1,5 @@
 import { getLineAt } from '../layout/page';
+import { TITLE_LABEL } from '../vocabulary/labels';
 import { compileTerms } from '../vocabulary/terms';
 import type { AnalyzedPage } from './analyzePage';
 
@@ -23,6 +24,13 @@ function hasDateColumn(page: AnalyzedPage): boolean {
   return [...rowCounts.values()].some((rowCount) => rowCount >= MIN_ROW_COUNT);
 }
 
+/** With one labeled title, the rows are the modules of that course. */
+const hasOverallTitle = (page: AnalyzedPage) =>
+  page.labeledValues.filter(
+    ({ label, position }) =>
+      position !== 'below' && position !== 'above' && TITLE_LABEL.test(label),
+  ).length === 1;
+
 /** Whether the page records several courses, so that no one title, date or amount describes it. */
 export const isCourseList = (page: AnalyzedPage) =>
-  PLURAL_INTRODUCTION.test(page.text) || hasDateColumn(page);
+  !hasOverallTitle(page) && (PLURAL_INTRODUCTION.test(page.text) || hasDateColumn(page));

@@ -55,7 +55,7 @@ const DEFINITION_BEFORE = compileTerms`
   (?:required|remaining|to date|cumulative)\W*$`;
 const DEFINITION_AFTER = new RegExp(
   String.raw`^\)? ?${joinTerms`
-    equals?, is (?:equal|equivalent|defined|based|awarded (?:for|per)), represents, per, for (?:each|every), each, every,
+    equals?, consists, is (?:equal|equivalent|defined|based|awarded (?:for|per)), represents, per, for (?:each|every), each, every,
     a (?:day|year), requirement, required, basis, states?, jurisdictions?`}\b`,
   'i',
 );

@@ -14,7 +14,6 @@ export interface DateMention extends Span {
   provenOrder?: 'dayFirst' | 'monthFirst';
   /** The first day of a range whose both ends are full dates. */
   rangeStartDate?: CalendarDate;
-  isYearInferred?: boolean;
 }
 
 type DateReading = Omit<DateMention, keyof Span>;
@@ -108,17 +107,19 @@ const DATE_PATTERNS = DATE_FORMATS.map(({ source, read }) => ({
 const YEARLESS_DATE = compileDateFormat(
   String.raw`${MONTH_NAME} ${EARLIER_DAYS}${DAY}(?![\w:]|[.,] ?\d| \d)`,
 );
+const EVENT_YEAR =
+  /(?<![\w#/-]|(?:©|copyright|since|founded|est\.?|no\.|rev\.?) ?)20\d\d(?![\w/–-])/gi;
 const RANGE_SEPARATOR = new RegExp(`^(?:${THROUGH}| until )$`, 'i');
 
 /** Completes a date without a year when the page names exactly one year, as in an event name. */
-function findYearlessDates(maskedText: string, text: string): DateMention[] {
-  const [year, ...otherYears] = new Set(text.match(/(?<![\w#-])20\d\d(?![\w-])/g));
+function findYearlessDates(maskedText: string): DateMention[] {
+  const [year, ...otherYears] = new Set(maskedText.match(EVENT_YEAR));
   if (year === undefined || otherYears.length > 0) {
     return [];
   }
   return [...maskedText.matchAll(YEARLESS_DATE)].flatMap((match) => {
     const reading = readNamedMonth(year, match[1]!, match[2]!);
-    return reading ? { ...reading, ...getMatchSpan(match), isYearInferred: true } : [];
+    return reading ? { ...reading, ...getMatchSpan(match) } : [];
   });
 }
 
@@ -152,7 +153,7 @@ export function findDateMentions(text: string): DateMention[] {
     mentions = mentions.concat(formatMentions);
     maskedText = maskSpans(maskedText, formatMentions);
   }
-  mentions = mentions.concat(findYearlessDates(maskedText, text));
+  mentions = mentions.concat(findYearlessDates(maskedText));
   return joinRanges(
     text,
     mentions.sort((first, second) => first.start - second.start),

@@ -3,7 +3,7 @@ import { type Evidence, includeIf } from '../scoring';
 import { compileTerms } from '../vocabulary/terms';
 
 const COMPLETION_CUE = compileTerms`
-  certif(?:icate|ies|y), complet(?:ed|ion|ing), attend(?:ed|ance|ing), participat(?:ed|ion|ing), awarded, earned, passed,
+  certif(?:icate|ies|y), complet(?:ed|ion|ing), attend(?:ed|ee|ance|ing), participa(?:nt|ted|tion|ting), finished, awarded, earned, passed,
   (?:statement|record|documentation|verification) of`;
 const OTHER_DOCUMENT_CUE = compileTerms`
   (?:registration|order|enroll?ment|booking) (?:confirm(?:ation|ed)|receipt), (?:you are|you[’']re|is) (?:now )?(?:registered|enrolled) (?:for|in),

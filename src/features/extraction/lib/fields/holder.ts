@@ -11,6 +11,9 @@ const PHRASE_BEFORE_HOLDER = compileTerms`
 const PHRASE_AFTER_HOLDER = compileTerms`
   ^(?:has|have|who|is (?:hereby )?(?:awarded|recognized)|successfully|completed|attended|participated|took|earned|for (?:successful|complet|attend|participat)[a-z]*|in recognition)`;
 
+const HOLDER_IN_SENTENCE =
+  /\b(?:(?:certif|verif|confirm|know)[a-z]* that|(?:[Cc]ompleted|[Ee]arned) by|(?:[Aa]warded|[Pp]resented|[Ii]ssued) to) [A-Z]/;
+
 const isName = (line?: Line): line is Line =>
   line !== undefined && !line.isLabel && hasPersonNameShape(line.text) && !isHeading(line.text);
 
@@ -26,6 +29,7 @@ export function findHolderLine(page: Page, labeledValues: LabeledValue[]): Line 
     findNameBeside(PHRASE_BEFORE_HOLDER, findLineBelow) ??
     page.lines.find((line) => line.end === labeledName?.end) ??
     findNameBeside(PHRASE_AFTER_HOLDER, findLineAbove) ??
+    page.lines.find((line) => HOLDER_IN_SENTENCE.test(line.text)) ??
     page.lines.find((line) => hasPersonMarker(line.text) && !isSignatory(line.text))
   );
 }

@@ -54,6 +54,11 @@ describe('hours that pass', () => {
     ['Course: The First 24 Hours After Stroke\nContact hours: 1', 1],
     ['General credits: 2.0\nEthics credits: 0.0', 2],
     ['☐ 1.0 contact hour\n☒ 2.0 contact hours', 2],
+    ['Category A Credits:\t2.75', 2.75],
+    ['Alder CE Online\n+(800) 555-0142\nis awarded 3 contact hours', 3],
+    ['You earned 1.5 hours.\n\n\nUp next: Sand Tray Basics (3 CE hours)', 1.5],
+    ['Hours: 2\n\n\nRecommended for you\nStroke Scales\n+1.0 contact hour', 2],
+    ['attended 4.5 of the 6 contact hours', 4.5],
     ['Hours: 0.25', 0.25],
     ['Hours: 100', 100],
   ])('reads %j as %d', (text, value) => {

@@ -62,6 +62,8 @@ export interface CreditTopics {
   /** Empty when the parts exceed the total. */
   categorySplit: CategoryHours[];
   categories: CategoryId[];
+  /** The topics that a form lists with no hours. */
+  zeroCategories: CategoryId[];
   span: Span;
 }
 
@@ -156,7 +158,11 @@ function findDoubts(page: Page, total: Credit, credits: Credit[]): Evidence[] {
   ];
 }
 
-function describeTopics(total: Credit, topicCredits: Credit[]): CreditTopics {
+function describeTopics(
+  total: Credit,
+  topicCredits: Credit[],
+  mentions: CreditMention[],
+): CreditTopics {
   const parts = sumByCategory(topicCredits);
   const isSplit = parts.length > 0 && topicCredits.some(({ hours }) => hours !== total.hours);
   const fitsTotal = sumHours(parts.map(({ hours }) => hours)) <= total.hours;
@@ -164,6 +170,9 @@ function describeTopics(total: Credit, topicCredits: Credit[]): CreditTopics {
     isSplit,
     categorySplit: isSplit && fitsTotal ? parts : [],
     categories: [...new Set(topicCredits.flatMap(({ categories }) => categories))],
+    zeroCategories: mentions
+      .filter(({ quantity }) => quantity === 0)
+      .flatMap(({ categories }) => categories),
     span: total,
   };
 }
@@ -192,6 +201,6 @@ export function extractHours(page: Page, mentions: CreditMention[]): HoursResult
   const evidence = [...total.evidence, ...findDoubts(page, total, credits)];
   return {
     field: createField(page, { ...total, value: total.hours, evidence }),
-    topics: describeTopics(total, topicCredits),
+    topics: describeTopics(total, topicCredits, mentions),
   };
 }

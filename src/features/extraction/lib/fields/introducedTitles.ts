@@ -2,7 +2,7 @@ import { isWithinGap } from '../layout/neighbors';
 import { type Block, getBlockAt, getLineAt, getMatchSpan, type Span } from '../layout/page';
 import type { Candidate } from '../scoring';
 import { isHeading } from '../vocabulary/headings';
-import { ACTIVITY_NOUN } from '../vocabulary/labels';
+import { ACTIVITY_NOUN, TITLE_LABEL } from '../vocabulary/labels';
 import { ACCREDITOR, ORGANIZATION_WORD } from '../vocabulary/organizations';
 import { hasPersonMarker } from '../vocabulary/people';
 import { compileTerms, joinTerms } from '../vocabulary/terms';
@@ -18,7 +18,7 @@ import { isTitleCase, MAX_TITLE_LENGTH, readCapitalizedRun, startsWithQuote } fr
 
 const COMPLETION_VERB = joinTerms`
   (?<!date )complet(?:ed|ing), (?<!certificate of )completion of, (?<!date )attend(?:ed|ing), attendance (?:at|in|of|for),
-  participat(?:ed|ing|ion) (?:in|at), (?:took|taken|taking) part in, took, passed, finish(?:ed|ing), viewed, (?:en)?titled,
+  participat(?:ed|ing|ion) (?:in|at), (?:took|taken|taking) part in, took, passed, finish(?:ed|ing), viewed, has reviewed, (?:en)?titled,
   requirements (?:of|for), (?:credits?|hours?|units?|ceus?|pd[hu]s?)(?:\(s\))?\W{0,2} for,
   for (?:the|this) (?:\S+ ){0,4}?${ACTIVITY_NOUN}, present (?:at|for)`;
 const INTRODUCTION = new RegExp(String.raw`\b${COMPLETION_VERB}(?![a-z])`, 'gi');
@@ -31,7 +31,7 @@ const ACTIVITY_KIND = /^ (?:the|an?|our|this)(?: [a-z\d-]+)+$/;
 const ACTIVITY_DESCRIPTION = new RegExp(
   String.raw`^${joinTerms`
     :, \s(?:(?:[a-z\d][\w.-]*|[A-Z]{2,5}(?:-[a-z]+)?) ){0,9}?(?:${ACTIVITY_NOUN}|(?:en)?titled|called)(?:,? (?:(?:en)?titled|called|on|in))?[:,]?,
-    \sthe`}? (?=[A-ZÀ-Þ“"‘']|\d{4} |\d+(?:th|st|nd|rd) )`,
+    \sthe, ,(?: [a-z]+){1,4},(?: the)?`}? (?=[A-ZÀ-Þ“"‘']|\d{4} |\d+(?:th|st|nd|rd) )`,
 );
 const UNCLEAR_END = /^\S+$| (?:at|by) |,\s[A-Z]\S+$/;
 const MAX_SKIPPED_BLOCK_COUNT = 2;
@@ -80,9 +80,9 @@ function proposeTitleInSentence(page: AnalyzedPage, span: Span): Candidate<strin
 
 /** Proposes the text that follows wording such as "has completed the course". */
 export function proposeIntroducedTitles(page: AnalyzedPage, providerSpans: Span[]) {
-  const dateLabelLines = new Set(
+  const labelLines = new Set(
     page.labeledValues
-      .filter(({ start }) => page.dateStarts.has(start))
+      .filter(({ start, label }) => page.dateStarts.has(start) || TITLE_LABEL.test(label))
       .map(({ labelLine }) => labelLine),
   );
   return [...page.text.matchAll(INTRODUCTION)].flatMap((match) => {
@@ -95,7 +95,7 @@ export function proposeIntroducedTitles(page: AnalyzedPage, providerSpans: Span[
       (INTRODUCTION_END.test(block.text.slice(-60)) || ACTIVITY_KIND.test(textAfter));
     const description = ACTIVITY_DESCRIPTION.exec(textAfter)?.[0];
     const below =
-      endsBlock && !dateLabelLines.has(line) ? proposeTitleBelow(page, block, providerSpans) : [];
+      endsBlock && !labelLines.has(line) ? proposeTitleBelow(page, block, providerSpans) : [];
     const isTitleBelow = below.some(({ evidence }) => evidence.includes(TITLE_EVIDENCE.introduced));
     return description === undefined || line.isLabel || isTitleBelow
       ? below

@@ -2,7 +2,7 @@ import { normalizeText } from '@/shared/lib/normalizeText';
 
 import { splitWords } from '../vocabulary/terms';
 
-const IGNORED_WORDS = new Set(['the', 'and', 'inc', 'llc', 'ltd']);
+const IGNORED_WORDS = new Set(['the', 'and', 'of', 'for', 'inc', 'llc', 'ltd']);
 const MIN_SHARED_WORD_RATIO = 0.75;
 
 const getNameWords = (name: string) =>
@@ -23,7 +23,7 @@ export function isSimilarName(first: string, second: string): boolean {
 }
 
 const NAME_WORD = String.raw`(?:(?:St|Mt|Dr|Ft|Co|Inc|U\.S|[A-Z])\.|[A-ZÀ-Þ][\wÀ-ɏ'’&/+-]*(?:\.(?:com|org|net|edu))?)`;
-const NAME_CONNECTOR = '(?:(?:of|for|and|&|the|de|del|la|on|in) ){0,2}';
+const NAME_CONNECTOR = '(?:(?:of|for|and|&|the|de|del|la|on|in|at) ){0,2}';
 const LEADING_NAME = new RegExp(
   String.raw`^${NAME_WORD}(?: ${NAME_CONNECTOR}${NAME_WORD}){0,11}(?:, (?:Inc|LLC|LLP|Ltd|PLLC)\b)?`,
 );

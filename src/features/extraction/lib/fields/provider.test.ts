@@ -49,6 +49,10 @@ describe('a provider that passes', () => {
     ['# Alder Vale Institute', 'Lunch sponsored by Birch Medical Group'],
     ['Venue: Birch College\n# Alder Vale Institute', 'Employer\tBirch Health System'],
     ['# American Nurses Credentialing Center\tAlder Vale Institute', ''],
+    ['', 'Issued by the Education Department of Alder Vale Institute.'],
+    ['# Alder Vale Institute\n+# Public Finance Spring Forum', ''],
+    ['From: Alder Vale Institute <ce@alder.example>', ''],
+    ['', 'Alder Vale Institute\nFlorida Provider #50-4471'],
     ['ALDER VALE INSTITUTE', 'Alder Vale Institute is approved by the board.'],
   ])('reads the header %j and the footer %j', (header, footer) => {
     expect(extractProvider(header, footer)).toEqual({
@@ -89,6 +93,13 @@ describe('a provider that needs review', () => {
     ['# Alder Institute\tBirch College', '', 'Alder Institute', 'Names several organizations'],
     ['', 'Presented by: Dana Whit', 'Dana Whit', 'This may be the speaker, not the provider'],
     ['', 'Birch Memorial Hospital', 'Birch Memorial Hospital', 'This may be a venue or employer'],
+    ['AOTA Approved\n+Provider', '', null, 'No provider found'],
+    [
+      '',
+      'in accordance with the curriculum of the Alder Council.',
+      'Alder Council',
+      'This may not be the provider',
+    ],
     ['', 'Approved by the Ohio Board of Nursing', null, 'No provider found'],
   ])('reads the header %j and the footer %j as %j: %s', (header, footer, value, reason) => {
     expect(extractProvider(header, footer)).toEqual({ value, reason });

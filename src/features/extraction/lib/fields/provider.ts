@@ -25,7 +25,7 @@ const EVIDENCE = {
   label: { score: 0.97 },
   accreditationStatement: { score: 0.97 },
   certifier: { score: 0.93 },
-  providedBy: { score: 0.93 },
+  providedBy: { score: 0.91 },
   knownName: { score: 0.9 },
   letterhead: { score: 0.89 },
   footer: { score: 0.85 },
@@ -35,6 +35,7 @@ const EVIDENCE = {
   elsewhere: { score: 0.7, reason: UNCONFIRMED },
   possiblePerson: { score: 0.65, reason: 'This may be the speaker, not the provider' },
   possibleVenue: { score: 0.55, reason: 'This may be a venue or employer' },
+  prose: { score: 0.5, reason: UNCONFIRMED },
   logo: { score: 0.6, reason: 'Named only in a logo' },
 } satisfies Record<string, Evidence>;
 
@@ -45,7 +46,11 @@ const FOOTER_TOP = 0.7;
 /** Bounds the pairwise comparison of names. A certificate names far fewer organizations. */
 const MAX_CANDIDATE_COUNT = 24;
 const CERTIFYING_LINE = compileTerms`^(?:hereby |proudly )?(?:certifies|verifies|confirms|recognizes|awards|presents)`;
-const SPEAKER_LABEL = /\b(?:presented|conducted|delivered|given) by\W*$/i;
+const PROVIDER_NUMBER = /\b(?:provider|sponsor) (?:#|no\b|number|id\b)/i;
+const SPEAKER_LABEL = /\b(?:presented|conducted|delivered|given) by$|^from$/i;
+
+/** Also introduces a venue or a commercial supporter, so a letterhead competes with it. */
+const HOST_LABEL = /\b(?:from|host|hosted|presented|sponsored|delivered)\b/i;
 
 /** Maps each `getNameKey` to the spelling to file. */
 export type KnownProviders = ReadonlyMap<string, string>;
@@ -62,8 +67,9 @@ function getStandaloneEvidence(
 ) {
   const { firstLine, lastLine } = getBlockAt(page, start);
   const isInHeader = firstLine.top < Math.max(HEADER_BOTTOM, page.holderLine?.top ?? 0);
-  const isInFooter = firstLine.top > FOOTER_TOP;
-  if (CERTIFYING_LINE.test(findLineBelow(page, lastLine)?.text ?? '') && isOrganizationName(name)) {
+  const textBelow = findLineBelow(page, lastLine)?.text ?? '';
+  const isInFooter = firstLine.top > FOOTER_TOP || PROVIDER_NUMBER.test(textBelow);
+  if (CERTIFYING_LINE.test(textBelow) && isOrganizationName(name)) {
     return EVIDENCE.certifier;
   }
   if (EMPLOYER_OR_VENUE.test(name) && !isInHeader) {
@@ -88,10 +94,12 @@ function getRoleEvidence(page: AnalyzedPage, mention: ProviderMention, isKnown: 
   const isOrganization = isKnown || isOrganizationName(mention.name);
   switch (mention.role) {
     case 'labeled': {
-      const label = page.labeledValues.find(({ start }) => start === mention.start)?.label ?? '';
-      return isOrganization || !SPEAKER_LABEL.test(label)
-        ? EVIDENCE.label
-        : EVIDENCE.possiblePerson;
+      const value = page.labeledValues.find(({ start }) => start === mention.start);
+      const mayBePerson = value?.position === 'above' || SPEAKER_LABEL.test(value?.label ?? '');
+      if (mayBePerson && !isOrganization) {
+        return EVIDENCE.possiblePerson;
+      }
+      return HOST_LABEL.test(value?.label ?? '') ? EVIDENCE.providedBy : EVIDENCE.label;
     }
     case 'accredited':
       return EVIDENCE.accreditationStatement;
@@ -99,6 +107,8 @@ function getRoleEvidence(page: AnalyzedPage, mention: ProviderMention, isKnown: 
       return isOrganization ? EVIDENCE.certifier : EVIDENCE.possiblePerson;
     case 'agent':
       return isOrganization ? EVIDENCE.providedBy : EVIDENCE.possiblePerson;
+    case 'prose':
+      return isOrganization ? EVIDENCE.prose : undefined;
     case 'copyright':
       return EVIDENCE.copyright;
     case 'standalone':

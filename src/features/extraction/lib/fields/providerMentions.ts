@@ -23,7 +23,7 @@ import type { AnalyzedPage } from './analyzePage';
 import { readLeadingName } from './names';
 
 export type ProviderRole =
-  'accredited' | 'agent' | 'certifier' | 'copyright' | 'labeled' | 'standalone';
+  'accredited' | 'agent' | 'certifier' | 'copyright' | 'labeled' | 'prose' | 'standalone';
 
 export interface ProviderMention extends Span {
   name: string;
@@ -47,10 +47,15 @@ const AGENT_PHRASE = compileGlobal(
     (?:${PROVIDING_VERB}|authorized|implemented|developed) (?:online |live |jointly )?by,
     (?:offered|provided) through, on behalf of, activity is approved by(?=[^.]{3,60}\ban organization accredited)`}:? (?:the )?`,
 );
+const PREPOSITION = /\b[a-z]+ (?:of|from|with|through|at) (?:the )?(?=[A-Z])/g;
+const PLACE_OR_DATE = / (?:on|in) (?=\S+$)| at (?!\S+$)/;
+/** "Education Department of" before the name of the organization that it belongs to. */
+const DEPARTMENT_PREFIX =
+  /^(?:\S+ ){1,4}(?:Department|Office|Division) (?:of|at) (?:the )?(?=\S+ \S+ )/;
 const COPYRIGHT = compileGlobal(String.raw`(?:©|\bcopyright)(?: ©)?(?: \d{4})? `);
 
 const SENTENCE_OPENING = /^(?:(?:In support|As an?|Accreditation)[^,:]{0,60}[,:] )?(?:The |THE )?/;
-const NOT_A_NAME = compileTerms`^(?:this|these|it|we|i|you|your|our|each|all|credits?|provider|approved|has|is)`;
+const NOT_A_NAME = compileTerms`^(?:this|these|it|we|i|you|your|our|each|all|credits?|provider|approved|has|is), (?:approved|accredited|authorized|registered)$`;
 /** What can stand between a subject and its verb: an apposition or a parenthesis. */
 const APPOSITION = /^(?:,? ?\([^()]*\))?(?:,[^]*,| ?#\S+,?|,)? ?$/;
 const SUPPORTER_CONTEXT = compileTerms`
@@ -61,7 +66,7 @@ const OTHER_ROLE_LABEL = compileTerms`
   support(?:er)?, grant from, (?:partnership|collaboration|cooperation|association) with, at(?: the)?\W*$, ^of$,
   instructors?, presenters?, speakers?, faculty`;
 const NAME_END =
-  /,? (?:\(|[-–—] |#|(?:provider|sponsor|approval) (?:no|number|id|#))|, (?!Inc|LLC|LLP|Ltd|PLLC)|[;.]$/i;
+  /,? (?:[(<]|[-–—] |#|(?:provider|sponsor|approval) (?:no|number|id|#))|, (?!Inc|LLC|LLP|Ltd|PLLC)|[;.]$/i;
 
 function createMention(start: number, name: string, role: ProviderRole): ProviderMention[] {
   const isName =
@@ -72,7 +77,8 @@ function createMention(start: number, name: string, role: ProviderRole): Provide
     !isHeading(name) &&
     !hasOnlyWords(name, GENERIC_ORGANIZATION_WORDS) &&
     (role === 'labeled' || !ACCREDITOR.test(name));
-  return isName ? [{ name, role, start, end: start + name.length }] : [];
+  const end = start + name.length;
+  return isName ? [{ name: name.replace(DEPARTMENT_PREFIX, ''), role, start, end }] : [];
 }
 
 const trimName = (text: string) => text.split(NAME_END)[0]!;
@@ -98,7 +104,10 @@ function findSubjectMentions(page: Page, predicate: RegExp, role: ProviderRole) 
     const name = readLeadingName(textBefore.slice(opening.length));
     const start = match.index - textBefore.length + opening.length;
     const isSubject = APPOSITION.test(textBefore.slice(opening.length + name.length));
-    return isSubject && !hasPersonMarker(textBefore) ? createMention(start, name, role) : [];
+    const isApprover = /^.{0,50}\bapprover/.test(getTextAfter(page, match.index));
+    return isSubject && !isApprover && !hasPersonMarker(textBefore)
+      ? createMention(start, name, role)
+      : [];
   });
 }
 
@@ -106,7 +115,7 @@ function findObjectMentions(page: Page, phrase: RegExp, role: ProviderRole) {
   return [...page.text.matchAll(phrase)].flatMap((match) => {
     const { start, end } = getMatchSpan(match);
     const textAfter = getTextAfter(page, end);
-    const name = readLeadingName(textAfter).split(/ (?:on|in) (?=\S+$)/)[0]!;
+    const [name = ''] = readLeadingName(textAfter).split(PLACE_OR_DATE);
     const isSupporter = SUPPORTER_CONTEXT.test(getTextBefore(page, start).slice(-30));
     return isSupporter || hasPersonMarker(textAfter) ? [] : createMention(end, name, role);
   });
@@ -132,8 +141,9 @@ function appendDescriptor(page: Page, block: Block, name: string): string {
   const isDescriptor =
     below !== undefined &&
     !isOrganizationName(name) &&
-    isWithinGap(block.lastLine, below, 0.8) &&
+    isWithinGap(block.lastLine, below, 1.6) &&
     hasOnlyWords(below.text, GENERIC_ORGANIZATION_WORDS) &&
+    !below.isLabel &&
     below.text.split(' ').length <= 3 &&
     getBlockAt(page, below.start).lines.length === 1;
   return isDescriptor ? `${name} ${below.text}` : name;
@@ -169,6 +179,7 @@ export function findProviderMentions(page: AnalyzedPage): ProviderMention[] {
     ...findSubjectMentions(page, CERTIFYING_PREDICATE, 'certifier'),
     ...findObjectMentions(page, AGENT_PHRASE, 'agent'),
     ...findObjectMentions(page, COPYRIGHT, 'copyright'),
+    ...findObjectMentions(page, PREPOSITION, 'prose'),
     ...page.blocks.flatMap((block) => findStandaloneMentions(page, block)),
   ];
 }

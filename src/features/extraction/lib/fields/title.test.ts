@@ -15,6 +15,14 @@ describe('a title that passes', () => {
     'COURSE\n+# Wound Care in the Home',
     '# Wound Care in the Home\n+Activity title',
     'Topic: Wound Care in the Home',
+    'Course: Wound Care in the Home\n+Stage: Basic',
+    'B. TITLE OF PROGRAM\n+Wound Care in the Home',
+    '## Wound Care in the Home\nTopic: Patient Safety',
+    'Workshop: Wound Care in the Home\n+Meeting date: Thursday, May 7, 2026',
+    'attended, in its entirety, Wound Care in the Home, a workshop.',
+    'Course: Wound Care in the Home\nModule\tDate\nDressings\t01/13/2026\nInfection\t01/14/2026\nPain\t01/15/2026',
+    'Item Name\tWound Care in the Home',
+    'Activity\tRef\tType\tCredit\n+Wound Care in the Home\tH07\tLive\t2',
     'Event: Spring Conference\nSession title: Wound Care in the Home',
     'Course: Wound Care in the Home Course ID: 4471',
     'has successfully completed\n# Wound Care in the Home',
@@ -54,12 +62,23 @@ describe('a title that passes', () => {
   });
 });
 
+it('joins a title that ends in a colon with its smaller subtitle', () => {
+  expect(extractTitle('has completed\n## Wound Care:\n+# The First Week').value).toBe(
+    'Wound Care: The First Week',
+  );
+});
+
 describe('a title that needs review', () => {
   it.each([
     ['Course: Wound Care\nCourse: Fall Prevention', 'Wound Care', 'Shows more than one title'],
     [
       'has completed\n# Grand Rounds Series\n+## Wound Care',
-      'Grand Rounds Series',
+      'Wound Care',
+      'Shows more than one title',
+    ],
+    [
+      'has completed\n## Wound Care\n## Fall Prevention',
+      'Wound Care',
       'The title may continue on the next line',
     ],
     [
@@ -83,6 +102,12 @@ describe('a title that needs review', () => {
       'Lists several courses',
     ],
     ['has met all requirements.', null, 'No title found'],
+    ['## Dana Whit\n+Dana Whit, Director', null, 'No title found'],
+    [
+      'Session\tLevel\n+Wound Care\tBasic\nFall Prevention\tBasic',
+      'Wound Care',
+      'Shows more than one title',
+    ],
   ])('reads %j as %j: %s', (text, value, reason) => {
     expect(extractTitle(text)).toEqual({ value, reason });
   });

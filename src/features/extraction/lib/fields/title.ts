@@ -1,7 +1,6 @@
-import { isPassingScore } from '@/entities/staged/lib/fields';
-
-import { findLineRight, isWithinGap } from '../layout/neighbors';
-import { getBlockAt, getLineAt, getSpanText, type Span } from '../layout/page';
+import type { LabeledValue } from '../layout/labeledValues';
+import { findRowLines } from '../layout/neighbors';
+import { getBlockAt, getLineAt, getSpanText, hasSameFontSize, type Span } from '../layout/page';
 import {
   type Candidate,
   chooseCandidate,
@@ -13,6 +12,7 @@ import { isHeading } from '../vocabulary/headings';
 import { SUBJECT_LABEL, TITLE_LABEL } from '../vocabulary/labels';
 import { isOrganizationName } from '../vocabulary/organizations';
 import { hasPersonNameShape } from '../vocabulary/people';
+import { findPrintedTopics } from '../vocabulary/topics';
 import type { AnalyzedPage } from './analyzePage';
 import { proposeIntroducedTitles } from './introducedTitles';
 import { getNameKey } from './names';
@@ -24,45 +24,66 @@ import {
   isUnexplained,
   TITLE_EVIDENCE,
 } from './titleCandidate';
-import { isTitleCase } from './titleText';
+import { checkContinuation } from './titleContinuation';
 
-const DOUBTS = {
-  severalTitles: { score: 0.6, reason: 'Shows more than one title' },
-  possibleSubtitle: { score: 0.75, reason: 'The title may continue on the next line' },
-} satisfies Record<string, Evidence>;
+const SEVERAL_TITLES: Evidence = { score: 0.6, reason: 'Shows more than one title' };
 
-const SUBTITLE_FONT_RATIO = 0.8;
-const MAX_SUBTITLE_GAP = 1.2;
+const MIN_ONE_WORD_LENGTH = 9;
 const DOMINANT_FONT_RATIO = 1.3;
 const SIGNATURE_AREA_TOP = 0.75;
 /** A sentence or an identifier, which a label such as "Course" can also precede. */
 const NOT_A_TITLE = /^[a-z]+ |^\S*\d\S*$/;
 
-function getLabelEvidence(label: string): Evidence | undefined {
+function getLabelEvidence(label: string, text: string): Evidence | undefined {
   if (TITLE_LABEL.test(label)) {
     return /title|name/i.test(label) ? TITLE_EVIDENCE.titleLabel : TITLE_EVIDENCE.activityLabel;
   }
-  return SUBJECT_LABEL.test(label) ? TITLE_EVIDENCE.subjectLabel : undefined;
+  if (!SUBJECT_LABEL.test(label)) {
+    return undefined;
+  }
+  const mayBeCategory = text.split(' ').length <= 3 && findPrintedTopics(text).length > 0;
+  return mayBeCategory ? TITLE_EVIDENCE.plainText : TITLE_EVIDENCE.subjectLabel;
+}
+
+/** Whether the value is the first of several rows under a column header. */
+function hasNextRow(page: AnalyzedPage, value: LabeledValue): boolean {
+  const block = getBlockAt(page, value.start);
+  const next = findBlockBelow(page, block)?.firstLine;
+  const cellCount = findRowLines(page, block.firstLine).length;
+  return (
+    value.position === 'below' &&
+    cellCount > 0 &&
+    next !== undefined &&
+    !next.isLabel &&
+    hasSameFontSize(next, block.firstLine) &&
+    findRowLines(page, next).length === cellCount
+  );
 }
 
 function proposeLabeledTitles(page: AnalyzedPage): Candidate<string>[] {
   return page.labeledValues.flatMap((value) => {
-    const evidence = getLabelEvidence(value.label);
     const text = getSpanText(page, value);
+    const evidence = getLabelEvidence(value.label, text);
     const isTitle =
       evidence &&
       !NOT_A_TITLE.test(text) &&
       !isHeading(text) &&
       getLineAt(page, value.start) !== page.holderLine;
-    return isTitle ? createTitleCandidate(page, value, evidence) : [];
+    return isTitle
+      ? createTitleCandidate(page, value, hasNextRow(page, value) ? SEVERAL_TITLES : evidence)
+      : [];
   });
 }
 
 /** Without a label or an introduction, the title is the large text that is nothing else. */
 function proposeDisplayTitle(page: AnalyzedPage, providerSpans: Span[]): Candidate<string>[] {
+  const valueStarts = new Set(
+    page.labeledValues.filter(({ position }) => position !== 'above').map(({ start }) => start),
+  );
   const [largest, second] = page.blocks
     .filter((block) => block.fontSize > DISPLAY_FONT_RATIO * page.bodyFontSize)
     .filter((block) => block.firstLine.top < SIGNATURE_AREA_TOP)
+    .filter((block) => !valueStarts.has(block.start))
     .filter((block) => isUnexplained(page, block, providerSpans))
     .sort((first, other) => other.fontSize - first.fontSize);
   const mayBeHolder = page.holderLine === undefined && hasPersonNameShape(largest?.text ?? '');
@@ -73,27 +94,13 @@ function proposeDisplayTitle(page: AnalyzedPage, providerSpans: Span[]): Candida
     return createTitleCandidate(page, second, TITLE_EVIDENCE.displayText);
   }
   const isDominant =
-    !mayBeHolder && (!second || largest.fontSize > DOMINANT_FONT_RATIO * second.fontSize);
+    !mayBeHolder &&
+    largest.text.includes(' ') &&
+    (!second || largest.fontSize > DOMINANT_FONT_RATIO * second.fontSize);
   return createTitleCandidate(
     page,
     largest,
     isDominant ? TITLE_EVIDENCE.onlyDisplayText : TITLE_EVIDENCE.displayText,
-  );
-}
-
-/** Whether a heading directly below could be a subtitle, or the title of one part of a series. */
-function hasAdjoiningHeading(page: AnalyzedPage, title: Span, providerSpans: Span[]): boolean {
-  const block = getBlockAt(page, title.start);
-  const below = findBlockBelow(page, block);
-  return (
-    below !== undefined &&
-    block.end - title.end < 3 &&
-    below.fontSize > SUBTITLE_FONT_RATIO * block.fontSize &&
-    isWithinGap(block.lastLine, below.firstLine, MAX_SUBTITLE_GAP) &&
-    isUnexplained(page, below, providerSpans) &&
-    isTitleCase(below.text) &&
-    !page.labeledValues.some(({ start }) => start === below.start) &&
-    findLineRight(page, below.firstLine) === undefined
   );
 }
 
@@ -103,24 +110,33 @@ export function chooseTitle(
   page: AnalyzedPage,
   providerMentions: ProviderMention[],
 ): Candidate<string> | undefined {
-  const statedProviders = providerMentions.filter(({ role }) => role !== 'standalone');
-  const organizations = providerMentions.filter(
-    ({ role, name }) => role !== 'standalone' || isOrganizationName(name),
+  const statedProviders = providerMentions.filter(
+    ({ role }) => role !== 'standalone' && role !== 'prose',
   );
+  const statedKeys = new Set(statedProviders.map(({ name }) => getNameKey(name)));
+  const organizations = [
+    ...statedProviders,
+    ...providerMentions.filter(
+      ({ role, name }) =>
+        role === 'standalone' && (isOrganizationName(name) || statedKeys.has(getNameKey(name))),
+    ),
+  ];
   const candidates = [
     ...proposeLabeledTitles(page),
     ...proposeIntroducedTitles(page, statedProviders),
   ];
-  if (!candidates.some((candidate) => isPassingScore(getCandidateScore(candidate)))) {
+  if (
+    candidates.every(
+      (candidate) => getCandidateScore(candidate) <= TITLE_EVIDENCE.onlyDisplayText.score,
+    )
+  ) {
     candidates.push(...proposeDisplayTitle(page, organizations));
   }
-  const best = chooseCandidate(candidates, DOUBTS.severalTitles, isSameTitle);
+  const best = chooseCandidate(candidates, SEVERAL_TITLES, isSameTitle);
   if (!best) {
     return undefined;
   }
-  const hasSubtitle = hasAdjoiningHeading(page, best, organizations);
-  return {
-    ...best,
-    evidence: [...best.evidence, ...includeIf(hasSubtitle, DOUBTS.possibleSubtitle)],
-  };
+  const isOneShortWord = !best.value.includes(' ') && best.value.length < MIN_ONE_WORD_LENGTH;
+  const evidence = [...best.evidence, ...includeIf(isOneShortWord, TITLE_EVIDENCE.plainText)];
+  return checkContinuation(page, { ...best, evidence }, organizations);
 }

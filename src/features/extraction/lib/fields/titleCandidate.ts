@@ -3,7 +3,7 @@ import { type Block, getBlockAt, getSpanText, hasOverlap, type Span } from '../l
 import type { Candidate, Evidence } from '../scoring';
 import { isHeading } from '../vocabulary/headings';
 import { getLabelPrefixLength } from '../vocabulary/labels';
-import { hasPersonMarker, isSignatory } from '../vocabulary/people';
+import { hasPersonMarker, hasPersonNameShape, isSignatory, JOB_TITLE } from '../vocabulary/people';
 import type { AnalyzedPage } from './analyzePage';
 import { trimTitle } from './titleText';
 
@@ -26,6 +26,7 @@ export const DISPLAY_FONT_RATIO = 1.15;
 
 const CREDIT_PHRASE =
   /^(?:[\d.]+|one|two|three|four|five|six|seven|eight) (?:\S+ ){0,5}(?:hours?|credits?|ce[uh]s?|pd[hu]s?|units?)\b|\b(?:awarded|earned) [\d.]+ /i;
+const WRAPPED_HYPHEN = /(?<=[A-Za-z])- (?!and |or |to )/g;
 /** A date this close to the start of a block follows only a word such as "on" or "Completed". */
 const DATE_PREFIX_LENGTH = 14;
 
@@ -36,7 +37,7 @@ export function createTitleCandidate(
   evidence: Evidence,
 ): Candidate<string>[] {
   const titleSpan = trimTitle(page, span);
-  const value = getSpanText(page, titleSpan);
+  const value = getSpanText(page, titleSpan).replace(WRAPPED_HYPHEN, '-');
   const isDate = page.dateStarts.has(titleSpan.start);
   return /[A-Za-z]{3}/.test(value) && !isDate
     ? [{ ...titleSpan, value, evidence: [evidence] }]
@@ -53,6 +54,17 @@ function startsWithDate(page: AnalyzedPage, block: Block): boolean {
   return false;
 }
 
+/** A name in a script font above the printed name or the job title. */
+function isSignature(page: AnalyzedPage, block: Block): boolean {
+  const caption = findLineBelow(page, block.lastLine)?.text ?? '';
+  return (
+    hasPersonNameShape(block.text) &&
+    (caption.startsWith(block.text) ||
+      isSignatory(caption) ||
+      (JOB_TITLE.test(caption) && !caption.includes(':') && caption.split(' ').length < 6))
+  );
+}
+
 /** Whether the block could be a title, because nothing else explains it. */
 export function isUnexplained(page: AnalyzedPage, block: Block, providerSpans: Span[]): boolean {
   const titleSpan = trimTitle(page, block);
@@ -67,6 +79,7 @@ export function isUnexplained(page: AnalyzedPage, block: Block, providerSpans: S
     !isHeading(title) &&
     !hasPersonMarker(title) &&
     !isSignatory(title) &&
+    !isSignature(page, block) &&
     !startsWithDate(page, block) &&
     !providerSpans.some((span) => hasOverlap(span, titleSpan))
   );

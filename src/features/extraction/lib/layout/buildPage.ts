@@ -1,8 +1,9 @@
 import { getLabelPrefixLength } from '../vocabulary/labels';
-import { isCapitalized, MINOR_WORDS } from '../vocabulary/terms';
+import { GENERIC_ORGANIZATION_WORDS, ORGANIZATION_WORD } from '../vocabulary/organizations';
+import { hasOnlyWords, isCapitalized, MINOR_WORDS } from '../vocabulary/terms';
 import { collectFragments } from './fragments';
-import { buildLines, getMedian } from './lines';
-import { findLineAbove, findLineLeft } from './neighbors';
+import { buildLines, getQuantile } from './lines';
+import { findLineAbove, findLineLeft, findRowLines } from './neighbors';
 import {
   type Block,
   getCenterY,
@@ -11,11 +12,17 @@ import {
   type Page,
   type PageContent,
 } from './page';
+import { removePromotions } from './promotions';
 
 /** The largest distance between the baselines of one paragraph, as a multiple of the font size. */
 const MAX_LINE_PITCH = 1.75;
 const MAX_PROSE_LINE_PITCH = 2.3;
 const DISPLAY_FONT_RATIO = 1.2;
+/** Below the median, because half the lines of a sparse certificate are headings. */
+const BODY_FONT_QUANTILE = 0.4;
+const MIN_PROSE_LENGTH = 55;
+const MIN_WRAPPED_LENGTH = 35;
+const LETTERHEAD_BOTTOM = 0.18;
 
 const getWidth = (line: Line) => line.right - line.left;
 
@@ -49,8 +56,25 @@ function isTableRow(lines: Line[], previous: Line, line: Line): boolean {
   );
 }
 
+/** A short line wraps only inside a table cell; elsewhere the next line is a new item. */
+function isCellOrLongLine(lines: Line[], previous: Line, line: Line): boolean {
+  if (getLabelPrefixLength(previous.text) > 0) {
+    return previous.text.length > MIN_PROSE_LENGTH && !/^[^:]{1,25}: /.test(line.text);
+  }
+  return previous.text.length > MIN_WRAPPED_LENGTH || findRowLines({ lines }, previous).length > 0;
+}
+
+/** Whether `previous` is an organization's whole name and `line` names something else. */
+const isLetterhead = (previous: Line, line: Line) =>
+  previous.top < LETTERHEAD_BOTTOM &&
+  ORGANIZATION_WORD.test(previous.text) &&
+  !isUnfinished(previous) &&
+  /^[A-Z\d]\S* \S+ \S/.test(line.text) &&
+  !hasOnlyWords(line.text, GENERIC_ORGANIZATION_WORDS);
+
 function isWrappedLine(lines: Line[], previous: Line, line: Line, bodyFontSize: number): boolean {
-  const isProse = previous.text.length > 55 && / [a-z]{4,} [a-z]{2,} /.test(previous.text);
+  const isProse =
+    previous.text.length > MIN_PROSE_LENGTH && / [a-z]{4,} [a-z]{2,} /.test(previous.text);
   const pitch = (getCenterY(line) - getCenterY(previous)) / previous.fontSize;
   const startsValue = getLabelPrefixLength(line.text) > 0 || (line.isLabel && !isProse);
   const isDisplayText = line.fontSize > DISPLAY_FONT_RATIO * bodyFontSize;
@@ -61,15 +85,19 @@ function isWrappedLine(lines: Line[], previous: Line, line: Line, bodyFontSize: 
   ) {
     return false;
   }
+  if (isLetterhead(previous, line)) {
+    return false;
+  }
   if (isDisplayText && getLabelPrefixLength(line.text) === 0 && !/^[\d.]+$/.test(previous.text)) {
     return !isTableRow(lines, previous, line);
   }
   if (previous.isLabel || (startsValue && !/^[a-z]/.test(line.text))) {
     return false;
   }
+  const mayWrap = isProse || /^[a-z]/.test(line.text) || isCellOrLongLine(lines, previous, line);
   return (
     /[A-Za-z]{3}/.test(previous.text) &&
-    (isUnfinished(previous) || isFull(previous, line)) &&
+    (isUnfinished(previous) || (mayWrap && isFull(previous, line))) &&
     (isProse || !isTableRow(lines, previous, line))
   );
 }
@@ -108,8 +136,11 @@ function createBlock(lines: Line[], start: number): Block {
 
 /** Derives lines, paragraphs and the reading order from geometry alone. */
 export function buildPage(content: PageContent, pageIndex: number): Page {
-  const lines = buildLines(collectFragments(content));
-  const bodyFontSize = getMedian(lines.map((line) => line.fontSize));
+  const lines = buildLines(removePromotions(collectFragments(content)));
+  const bodyFontSize = getQuantile(
+    lines.map((line) => line.fontSize),
+    BODY_FONT_QUANTILE,
+  );
   const blocks: Block[] = [];
   for (const paragraph of groupParagraphs(lines, bodyFontSize)) {
     blocks.push(createBlock(paragraph, (blocks.at(-1)?.end ?? -1) + 1));

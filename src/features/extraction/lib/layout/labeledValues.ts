@@ -1,5 +1,12 @@
 import { getLabelPrefixLength, isLabel, trimLabel } from '../vocabulary/labels';
-import { chooseNearerLine, findLineAbove, findLineBelow, findLineRight } from './neighbors';
+import {
+  chooseNearerLine,
+  findLineAbove,
+  findLineBelow,
+  findLineRight,
+  findRowLines,
+  isWithinGap,
+} from './neighbors';
 import { getBlockAt, hasSameFontSize, type Line, type Page, type Span } from './page';
 
 export interface LabeledValue extends Span {
@@ -12,6 +19,8 @@ export interface LabeledValue extends Span {
 const MAX_LABEL_WORD_COUNT = 4;
 /** A fraction of the page width. */
 const MAX_VALUE_DISTANCE = 0.3;
+/** A multiple of the font size. Another header of the row can wrap to two lines. */
+const MAX_HEADER_GAP = 4;
 /** Above much smaller text, a word such as "Course" is a heading. */
 const MIN_VALUE_FONT_RATIO = 0.65;
 
@@ -51,6 +60,11 @@ const keepValueLine = (line?: Line) =>
 function isStackedValue(page: Page, labelLine: Line, stacked: Line, right: Line): boolean {
   const isLarger = (line: Line) =>
     line.fontSize > labelLine.fontSize && !hasSameFontSize(line, labelLine);
+  const rowLines = findRowLines(page, labelLine);
+  const isHeaderRow = rowLines.filter((line) => line.isLabel).length >= rowLines.length / 2;
+  if (isHeaderRow && !labelLine.text.endsWith(':') && stacked.top > labelLine.top) {
+    return true;
+  }
   const stackedRight = findLineRight(page, stacked);
   if (stacked.top < labelLine.top) {
     return isLarger(stacked) && !isLarger(right) && stackedRight !== undefined;
@@ -66,7 +80,14 @@ function findAdjacentValue(page: Page, labelLine: Line): LabeledValue | undefine
   const right = keepValueLine(findLineRight(page, labelLine));
   const below = keepValueLine(findLineBelow(page, labelLine));
   const above = labelLine.text.endsWith(':') ? undefined : findLineAbove(page, labelLine);
-  const stacked = chooseNearerLine(labelLine, below, keepValueLine(above));
+  const isColumnHeader =
+    right === undefined &&
+    below !== undefined &&
+    findRowLines(page, below).length > 1 &&
+    isWithinGap(labelLine, below, MAX_HEADER_GAP);
+  const stacked =
+    chooseNearerLine(labelLine, below, keepValueLine(above)) ??
+    (isColumnHeader ? below : undefined);
   const line =
     right && stacked && isStackedValue(page, labelLine, stacked, right)
       ? stacked

@@ -10,8 +10,8 @@ const LETTER_SPACED_COLUMN_GAP = 2.2;
 
 const CELL_SEPARATOR = /(?:^| )[|•·●▪◆♦∙✦](?: |$)/g;
 
-export const getMedian = (values: number[]) =>
-  [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)] ?? 0;
+export const getQuantile = (values: number[], quantile: number) =>
+  [...values].sort((first, second) => first - second)[Math.floor(values.length * quantile)] ?? 0;
 
 /** Splits `elements` before each element for which `startsGroup` is true. */
 function groupRuns<Element>(
@@ -48,7 +48,7 @@ function startsColumn(fragment: Fragment, group: Fragment[]): boolean {
 function joinFragments(fragments: Fragment[]): Fragment {
   const gaps = fragments.slice(1).map((fragment, index) => fragment.left - fragments[index]!.right);
   const isGlyphRun = fragments.filter(isGlyph).length > Math.max(3, 0.7 * fragments.length);
-  const letterGap = isGlyphRun ? getMedian(gaps) : 0;
+  const letterGap = isGlyphRun ? getQuantile(gaps, 0.5) : 0;
   const texts = fragments.map(({ text, fontSize, isOcr }, index) => {
     const hasSpace = isOcr || (gaps[index - 1] ?? 0) > letterGap + WORD_GAP * fontSize;
     return (hasSpace ? ' ' : '') + (isLetterSpaced(text) ? removeLetterSpacing(text) : text);

@@ -1,4 +1,5 @@
 import { MONTH_NAMES } from '../vocabulary/months';
+import { splitJoinedWords } from './splitJoinedWords';
 
 const LIGATURE = /[\uFB00-\uFB06]/g;
 const INVISIBLE_CHARACTER = /[\u00AD\u200B-\u200D\uFEFF]/g;
@@ -25,7 +26,8 @@ export function isLetterSpaced(text: string): boolean {
 }
 
 /** Removes single spaces and keeps wider ones, which separate the words. */
-export const removeLetterSpacing = (text: string) => text.replace(/ (?! )/g, '');
+export const removeLetterSpacing = (text: string) =>
+  text.replace(/ (?! )/g, '').replace(/[A-Za-z]{6,}/g, splitJoinedWords);
 
 /** Repairs the artifacts of typesetting and keeps the wording as printed. */
 export function normalizeText(text: string): string {

@@ -48,7 +48,6 @@ export interface Page {
   /** Top to bottom, then left to right. */
   lines: Line[];
   blocks: Block[];
-  /** The median font size of the lines. */
   bodyFontSize: number;
 }
 

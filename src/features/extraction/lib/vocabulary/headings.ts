@@ -1,6 +1,6 @@
 import { compileTerms, createWordSet, hasOnlyWords } from './terms';
 
-const HEADING_WORDS = createWordSet(`
+export const HEADING_WORDS = createWordSet(`
   accomplishment awarded certifies completed diploma original duplicate verified accredited achievement acknowledgment activity ama and approved attendance attendee attestation award
   card category ce certificate certification certified ceu claim cle cme cne completion confirmation congratulations
   contact continuing copy course cpd cpe credit credits dental development documentation education educational ems

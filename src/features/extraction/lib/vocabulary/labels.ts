@@ -11,7 +11,7 @@ const ACTIVITY_QUALIFIER = joinTerms`
 const ACTIVITY = `(?:${ACTIVITY_QUALIFIER} )?${ACTIVITY_NOUN}(?: ?(?:/|or) ?${ACTIVITY_NOUN})?`;
 
 export const TITLE_LABEL = compileExactTerms`
-  title, ${ACTIVITY}(?: (?:title|name|topic))?(?: (?:completed|attended|taken))?,
+  title, (?:learning )?(?:item|content|assignment) (?:title|name), learning item, ${ACTIVITY}(?: (?:title|name|topic))?(?: (?:completed|attended|taken))?,
   (?:title|name) of (?:the )?${ACTIVITY}, (?:subject(?: matter)?|topic) ?/ ?title,
   title ?/ ?(?:subject|topic), ${ACTIVITY} (?:code|number|no\.?|#) (?:and|&|/) (?:title|name),
   ${ACTIVITY} (?:title|name) (?:and|&|/) (?:code|number|no\.?|#)`;
@@ -27,7 +27,7 @@ export const PROVIDING_VERB = joinTerms`
 
 export const PROVIDER_LABEL = compileExactTerms`
   (?:${PROVIDER_QUALIFIER} ){0,2}${PROVIDER_NOUN}(?: ?/ ?${PROVIDER_NOUN})?(?: name| organi[sz]ation)?,
-  name of (?:the )?(?:${PROVIDER_QUALIFIER} ){0,2}${PROVIDER_NOUN}, provider of record,
+  name of (?:the )?(?:${PROVIDER_QUALIFIER} ){0,2}${PROVIDER_NOUN}, provider of record, from,
   (?:${ACTIVITY_NOUN} |credit )?${PROVIDING_VERB} by,
   (?:sponsoring|issuing|providing|training|presenting|host|awarding) (?:organi[sz]ation|agency|body|institution|entity)`;
 
@@ -43,7 +43,7 @@ export const CATEGORY_LABEL = compileExactTerms`
   (?:pmi )?talent triangle(?: area| skill| category| alignment)?, pdu (?:category|type),
   (?:state )?(?:requirement|mandate)(?: met| satisfied)?`;
 
-const LABEL_WORDS = createWordSet(`
+export const LABEL_WORDS = createWordSet(`
   a accreditation accredited activity address amount and approval approved area at attendance
   attended attendee authorized available award awarded bar birth by card category ce ceh ceu ceus
   center certificate certification city claimed class cle clock cme cne code completed completion
@@ -56,23 +56,31 @@ const LABEL_WORDS = createWordSet(`
   printed profession program provided provider record reference registration release released renew
   renewal result s score session signature signed speaker speakers sponsor start state status
   student study subject through time title topic total trainer training type unit units until valid
-  value venue verification version
+  value venue verification version uan universal item department manager assigned role specialty credential
 `);
 
 const MAX_LABEL_LENGTH = 48;
 
-/** Removes the trailing colon and a parenthetical such as "(s)" or "(MM/DD/YYYY)". */
-export const trimLabel = (text: string) => text.replace(/ ?\([^()]{0,30}\)| ?[:.]$/g, '').trim();
+/** Removes a list marker, the trailing colon and a parenthetical such as "(s)" or "(MM/DD/YYYY)". */
+export const trimLabel = (text: string) =>
+  text.replace(/^[A-Z\d][.)] | ?\([^()]{0,30}\)| ?[:.]$/g, '').trim();
 
+const LABEL_ENDING =
+  /^(?:[a-z]+ ){0,3}(?:address|by|code|date|from|id|name|no|number|on|score|to)$/i;
+const DOCUMENT_HEADING = /^(?:certificate|record|verification) of |\bcertificate$/i;
 const FIELD_LABELS = [TITLE_LABEL, PROVIDER_LABEL, HOLDER_LABEL, CATEGORY_LABEL];
 
 /** Whether `text` is a caption without a value, such as "Date completed". */
 export function isLabel(text: string): boolean {
-  if (text.length > MAX_LABEL_LENGTH) {
+  if (text.length > MAX_LABEL_LENGTH || DOCUMENT_HEADING.test(text)) {
     return false;
   }
   const label = trimLabel(text);
-  return hasOnlyWords(label, LABEL_WORDS) || FIELD_LABELS.some((pattern) => pattern.test(label));
+  return (
+    hasOnlyWords(label, LABEL_WORDS) ||
+    (text.endsWith(':') && LABEL_ENDING.test(label)) ||
+    FIELD_LABELS.some((pattern) => pattern.test(label))
+  );
 }
 
 /** Returns the length of the "Label: " that starts `text`, or 0. */

@@ -13,7 +13,7 @@ export const ORGANIZATION_WORD = compileTerms`
 /** A word that makes a name an organization's when it ends the name. */
 export const ORGANIZATION_SUFFIX = new RegExp(
   String.raw`\S ${joinTerms`
-    education, learning, training, ce, ceus?, cle, cme, cne, cpe, cpd, pd, ed, online, group, services?,
+    education, learning, training, ce, ceu, cle, cme, cne, cpe, cpd, pd, ed, online, group, services?,
     solutions, systems?, resources, health, healthcare, medicine, forum, school, schools, studio, labs?,
     press, media, communications, exchange, hub, works, workshops, webinars, courses, programs?, project,
     agency, division, department, office, board, bar, advisors, educators, international, global,
@@ -26,7 +26,7 @@ export const ORGANIZATION_SUFFIX = new RegExp(
 export const GENERIC_ORGANIZATION_WORDS = createWordSet(`
   academy affairs and association care ce center centre cle clinical cme college continuing cpe department
   development division education educational for group health healthcare inc institute interprofessional
-  learning legal lifelong llc ltd medical medicine network nursing of office online partners pharmacy practice professional
+  learning legal lifelong llc ltd medical medicine my network nursing of office online partners pharmacy practice professional
   program programs resources school seminars services society solutions staff studies the training university
 `);
 
@@ -57,5 +57,9 @@ export const WELL_KNOWN_PROVIDERS = `
   .trim()
   .split(/;\s+/);
 
+const EVENT_OR_PROGRAM = compileTerms`
+  (?:annual|spring|summer|fall|winter|20\d\d) (?:\S+ ){0,3}(?:academy|forum|institute|review|training)(?: 20\d\d)?$,
+  ^continuing .* education$`;
+
 export const isOrganizationName = (text: string) =>
-  ORGANIZATION_WORD.test(text) || ORGANIZATION_SUFFIX.test(text);
+  (ORGANIZATION_WORD.test(text) || ORGANIZATION_SUFFIX.test(text)) && !EVENT_OR_PROGRAM.test(text);

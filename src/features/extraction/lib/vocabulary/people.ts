@@ -13,6 +13,9 @@ const NAME_WITH_POST_NOMINAL = new RegExp(
 const NAME_WITH_HONORIFIC = /^(?:Dr|Mr|Mrs|Ms|Mx|Prof|Hon|Rev)\.? [A-Z]/;
 const PLAIN_NAME = /^[A-ZÀ-Þ][^\s\d,:]*(?: (?:[A-ZÀ-Þ][^\s\d,:]*|van|von|de|del|la|bin)){1,3}$/;
 
+const COMMON_WORD = compileTerms`
+  after, and, for, in, of, that, the, to, with, your, care, health, law, safety, update, [a-z]{3,}(?:tion|sion|ment|ics|ology|ity|ness|ncy)s?, ^[a-z]{4,}ing(?= \S+ )`;
+
 export const JOB_TITLE = compileTerms`
   director, president, dean, chair(?:person|man|woman)?, coordinator, administrator, manager, planner,
   instructor, presenter, facilitator, trainer, speaker, registrar, officer, secretary, founder, ceo,
@@ -23,7 +26,8 @@ export const hasPersonMarker = (text: string) =>
 
 /** True for many short titles too, so it is evidence only where a name is expected. */
 export const hasPersonNameShape = (text: string) =>
-  hasPersonMarker(text) || (PLAIN_NAME.test(text) && !ORGANIZATION_WORD.test(text));
+  hasPersonMarker(text) ||
+  (PLAIN_NAME.test(text) && !ORGANIZATION_WORD.test(text) && !COMMON_WORD.test(text));
 
 /** "Jo Smith, Director" */
 export function isSignatory(text: string): boolean {

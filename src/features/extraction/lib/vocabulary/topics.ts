@@ -23,7 +23,7 @@ const TOPICS: Topic[] = [
     plain: compileTerms`
       laws?,? (?:and |& )?(?:rules|regulations), rules (?:and|&) (?:laws|regulations), jurisprudence,
       (?:pharmacy|nursing) laws?, practice act, statutes (?:and|&) rules`,
-    hint: compileTerms`board rules, legal (?:issues|aspects) (?:in|of|for) (?:nurs|pharm)[a-z]+`,
+    hint: compileTerms`board rules, (?:state|federal|and) regulations, scope of practice, legal (?:issues|aspects) (?:in|of|for) (?:nurs|pharm)[a-z]+`,
     printed: compileTerms`^(?:\W|\d)*(?:state |federal )?laws?\W*$`,
   },
   {
@@ -90,7 +90,7 @@ const TOPICS: Topic[] = [
   {
     category: 'technology',
     plain: compileTerms`cyber ?security, information technology, (?:legal|law practice) technology`,
-    hint: compileTerms`technology, ransomware, phishing, information security, computer software`,
+    hint: compileTerms`technology, artificial intelligence, ransomware, phishing, information security, computer software`,
   },
   {
     category: 'wellness',

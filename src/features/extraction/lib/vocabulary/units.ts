@@ -1,3 +1,4 @@
+import { isLabel } from './labels';
 import { compileTerms, joinTerms } from './terms';
 
 export type Unit = 'academic' | 'ceu' | 'hour' | 'minute' | 'point';
@@ -40,10 +41,16 @@ export function getHoursPerCeu(pageText: string): number | undefined {
 }
 
 const UNIT_LABEL = compileTerms`${UNIT_WORD}, duration, length`;
+/** An acronym such as CE is part of many names, so these words or a known label must confirm it. */
+const PLAIN_UNIT = compileTerms`hours?, hrs, credits?, units?, ceus?, pd[hu]s?, points, minutes`;
 const IDENTIFIER_LABEL = compileTerms`
-  no, number(?! of), id, code, level, type, category(?! I), score, grade, page, licen[sc]e, room, date, part,
-  provider, sponsor, module, unit(?=\W*$)(?<!(?:credit|education) unit), version, step, track, per, certificate, card`;
+  (?:no|number|id|code|level|type|category|score|grade|page|date|provider|sponsor|version|card|certificate)\W*$,
+  ^unit\W*$, per`;
 
 /** Whether `text` captions an amount, as "Contact hours" does and "CPE level" does not. */
 export const isUnitLabel = (text: string) =>
-  text.length <= 60 && !/\d/.test(text) && UNIT_LABEL.test(text) && !IDENTIFIER_LABEL.test(text);
+  text.length <= 60 &&
+  !/\d/.test(text) &&
+  UNIT_LABEL.test(text) &&
+  !IDENTIFIER_LABEL.test(text) &&
+  (PLAIN_UNIT.test(text) || text.endsWith(':') || text.split(' ').length < 3 || isLabel(text));
