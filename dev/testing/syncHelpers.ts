@@ -1,6 +1,6 @@
 import { selectActivities } from '@/entities/activity/lib/queries';
 import type { ActivityDraft } from '@/entities/activity/model';
-import { createActivity } from '@/entities/activity/service';
+import { createActivity, updateActivity } from '@/entities/activity/service';
 import { CERTIFICATE_DIRECTORY } from '@/entities/certificate/lib/contentAddress';
 import { storeCertificate } from '@/entities/certificate/service';
 import { loadSettings, updateSettings } from '@/entities/settings/service';
@@ -37,21 +37,25 @@ export async function relaunchRuntime<Services extends Runtime['services']>(serv
   return runtime;
 }
 
+function createInspectedFile(content: string | Uint8Array, fileName = 'certificate.pdf') {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  return { bytes, fileName, mime: 'pdf', pageCount: 1, readerError: null } as const;
+}
+
 /** Adds an activity whose certificate is a file that holds `content`. Returns the activity's id. */
 export function addActivityWithFile(
   runtime: Runtime,
   content: string | Uint8Array,
-  {
-    fileName = 'certificate.pdf',
-    ...overrides
-  }: Partial<ActivityDraft> & { fileName?: string } = {},
+  { fileName, ...overrides }: Partial<ActivityDraft> & { fileName?: string } = {},
 ): Promise<string> {
-  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  return storeCertificate(
-    runtime,
-    { bytes, fileName, mime: 'pdf', pageCount: 1, readerError: null },
-    (transaction, { id }) =>
-      createActivity(transaction, createActivityDraft({ ...overrides, certificateId: id })),
+  return storeCertificate(runtime, createInspectedFile(content, fileName), (transaction, { id }) =>
+    createActivity(transaction, createActivityDraft({ ...overrides, certificateId: id })),
+  );
+}
+
+export function attachFile(runtime: Runtime, activityId: string, content: string): Promise<void> {
+  return storeCertificate(runtime, createInspectedFile(content), (transaction, { id }) =>
+    updateActivity(transaction, activityId, { certificateId: id }),
   );
 }
 

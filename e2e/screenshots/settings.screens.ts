@@ -62,6 +62,7 @@ test('backup and restore', async ({ page }) => {
   await captureScreen(page, 'backup-empty');
 
   await pickFiles(page, getButton(page, 'Choose a backup'), ['acceptance/clean-1.pdf']);
+  await expect(page.getByText('Nothing was restored')).toBeVisible();
   await captureScreen(page, 'restore-refused');
 
   await pickFiles(page, getButton(page, 'Choose a backup'), [backupPath]);

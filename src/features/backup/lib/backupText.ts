@@ -39,14 +39,17 @@ export function formatNames(names: string[]): string {
   return otherCount > 0 ? `${listedNames} and ${otherCount} more` : listedNames;
 }
 
-function describeChanges(summary: RestoreSummary, verbs: [string, string, string]): string[] {
+function describeChanges(
+  summary: RestoreSummary,
+  [addVerb, updateVerb, removeVerb]: string[],
+): string[] {
   const [added, updated, removed] = [summary.added, summary.updated, summary.removed].map(
     formatRecordCounts,
   );
   return [
-    added && `${verbs[0]} ${added}.`,
-    updated && `${verbs[1]} ${updated}.`,
-    removed && `${verbs[2]} ${removed} that you deleted on another phone.`,
+    added && `${addVerb} ${added}.`,
+    updated && `${updateVerb} ${updated}.`,
+    removed && `${removeVerb} ${removed} that you deleted on another phone.`,
   ].filter((sentence): sentence is string => Boolean(sentence));
 }
 

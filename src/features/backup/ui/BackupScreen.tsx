@@ -44,7 +44,7 @@ export function BackupScreen() {
           icon="archive"
           title="Back up"
           subtitle={describeLastBackup(lastBackupAt)}
-          description="One file with your licenses, CE records and original certificates. Anyone who has it can read it, so save it somewhere private. Certificates still waiting for review aren’t included."
+          description="One file with your licenses, saved CE records and their certificates. It has no password, so keep it somewhere private."
         >
           <Button
             label="Create backup"

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Banner } from '@/shared/ui/Banner';
 import { Card } from '@/shared/ui/Card';
 import { ProgressBar } from '@/shared/ui/progress/ProgressBar';
+import { Spinner } from '@/shared/ui/Spinner';
 import { Text } from '@/shared/ui/Text';
 
 import type { BackupOperation, BackupTask } from '../lib/backupTask';
@@ -20,7 +22,12 @@ export function BackupTaskStatus({ task }: { task: BackupTask }) {
     case 'running':
       return (
         <Card style={styles.progress}>
-          <Text variant="bodyStrong">{OPERATION_TITLES[task.operation].running}</Text>
+          <View style={styles.header}>
+            <Text variant="bodyStrong" style={styles.title}>
+              {OPERATION_TITLES[task.operation].running}
+            </Text>
+            <Spinner />
+          </View>
           <ProgressBar
             fraction={task.fraction}
             accessibilityLabel={OPERATION_TITLES[task.operation].running}
@@ -60,4 +67,8 @@ export function BackupTaskStatus({ task }: { task: BackupTask }) {
   }
 }
 
-const styles = StyleSheet.create((theme) => ({ progress: { gap: theme.spacing.md } }));
+const styles = StyleSheet.create((theme) => ({
+  progress: { gap: theme.spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
+  title: { flex: 1 },
+}));

@@ -8,6 +8,7 @@ import { describeLastBackup, formatRecordCounts } from '@/features/backup/lib/ba
 import { reportSaveError } from '@/features/paywall/lib/openPaywall';
 import { eraseRemoteData } from '@/features/sync/lib/syncActions';
 import { STORE_TEXT } from '@/features/sync/lib/syncMessages';
+import { useHasSyncedCopy } from '@/features/sync/lib/useHasSyncedCopy';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
 import { Banner } from '@/shared/ui/Banner';
@@ -26,8 +27,8 @@ export function DeleteAllDataScreen() {
   const [typedText, setTypedText] = useState('');
   const [shouldEraseRemote, setShouldEraseRemote] = useState(false);
   const lastBackupAt = useSetting('lastBackupAt');
-  const syncOn = useSetting('syncOn');
-  const lastSyncAt = useSetting('lastSyncAt');
+  const hasSyncedCopy = useHasSyncedCopy();
+  const isFullySynced = useSetting('syncState') === 'upToDate';
   const credentialCount = useRecordQuery(countCredentials);
   const activityCount = useRecordQuery(countActivities);
   const recordCounts = formatRecordCounts({ credentialCount, activityCount });
@@ -67,11 +68,15 @@ export function DeleteAllDataScreen() {
           subtitle={describeLastBackup(lastBackupAt)}
           onPress={() => router.navigate('/settings/backup')}
         />
-        {(syncOn || lastSyncAt !== null) && (
+        {hasSyncedCopy && (
           <SwitchRow
             icon="cloudOff"
             title={STORE_TEXT[runtime.services.syncStore.kind].eraseTitle}
-            subtitle="Otherwise it stays, and turning sync on brings it back."
+            subtitle={
+              isFullySynced
+                ? 'Otherwise it stays, and turning sync on brings it back.'
+                : 'Otherwise it stays, but it may not have your latest changes.'
+            }
             isOn={shouldEraseRemote}
             onChange={setShouldEraseRemote}
           />

@@ -13,6 +13,7 @@ import type { Runtime } from '@/shared/runtime/createRuntime';
 import { floridaCredential } from '@dev/testing/factories';
 import {
   addActivityWithFile,
+  attachFile,
   createDevicePair,
   getActivityTitles,
   readCertificateTexts,
@@ -115,6 +116,20 @@ test('the same PDF filed on both devices gives one certificate and one activity'
     expect(countActivities(store.database)).toBe(1);
     expect(selectCertificates(store.database)).toMatchObject([{ fileName: 'b.pdf' }]);
   }
+});
+
+test('an attached certificate survives a later edit on a device that had not received it', async () => {
+  const { first, second } = await createDevicePair();
+  const activityId = addActivity(first);
+  await syncInOrder(first, second);
+
+  await attachFile(first, activityId, 'original');
+  second.services.clock.advanceTime(1000);
+  setHours(second, activityId, 5);
+  await syncInOrder(second, first, second);
+
+  expect(selectActivity(second.store.database, activityId)?.hours).toBe(5);
+  expect(await readCertificateTexts(second)).toEqual(['original']);
 });
 
 test('the entitlement and a certificate without an activity are not synced', async () => {

@@ -16,6 +16,8 @@ export interface SyncStatus {
   tone: Tone;
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const STATE_STYLES: Record<Settings['syncState'], Pick<SyncStatus, 'icon' | 'label' | 'tone'>> = {
   off: { label: 'Sync off', icon: 'cloudOff', tone: 'neutral' },
   syncing: { label: 'Syncing', icon: 'sync', tone: 'accent' },
@@ -28,7 +30,9 @@ const STATE_STYLES: Record<Settings['syncState'], Pick<SyncStatus, 'icon' | 'lab
 export function formatSyncTime(timeMs: number, today: CalendarDate): string {
   const date = toCalendarDate(timeMs);
   return date === today
-    ? new Date(timeMs).toLocaleTimeString('en-US', { hour: 'numeric', minute: '2-digit' })
+    ? new Date(timeMs)
+        .toLocaleTimeString('en-US', { hour: 'numeric', minute: '2-digit' })
+        .replace(' ', NO_BREAK_SPACE)
     : formatNearDate(date, today);
 }
 
@@ -44,7 +48,7 @@ export function getSyncStatus(
   const style = STATE_STYLES[syncState];
   const problemMessage = syncProblem && getProblemMessage(syncProblem, storeKind);
   const details: Record<Settings['syncState'], string> = {
-    off: 'Your records are only on this phone.',
+    off: 'Changes are saved only on this phone.',
     syncing: 'Sending and receiving changes.',
     pending: problemMessage ?? 'Your latest changes are saved and will sync in a moment.',
     upToDate: 'Your licenses and CE records are synced.',

@@ -12,6 +12,7 @@ import { Text } from '@/shared/ui/Text';
 
 import { enableSync } from '../lib/syncActions';
 import { SKIPPED_SNAPSHOT_MESSAGE, STORE_TEXT } from '../lib/syncMessages';
+import { useHasSyncedCopy } from '../lib/useHasSyncedCopy';
 import { EraseRemoteDataRow } from './EraseRemoteDataRow';
 import { SyncStatusCard } from './SyncStatusCard';
 import { SyncSwitchRow } from './SyncSwitchRow';
@@ -20,6 +21,7 @@ export function SyncScreen() {
   const runtime = useRuntime();
   const { kind } = runtime.services.syncStore;
   const syncOn = useSetting('syncOn');
+  const hasSyncedCopy = useHasSyncedCopy();
   const skippedSnapshotCount = useSetting('skippedSnapshotCount');
   const missingCertificateCount = useSetting('missingCertificateCount');
 
@@ -48,9 +50,11 @@ export function SyncScreen() {
       <Text variant="caption" tone="secondary" style={styles.explanation}>
         {STORE_TEXT[kind].explanation}
       </Text>
-      <ActionList>
-        <EraseRemoteDataRow />
-      </ActionList>
+      {hasSyncedCopy && (
+        <ActionList>
+          <EraseRemoteDataRow />
+        </ActionList>
+      )}
     </StackScreen>
   );
 }
