@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 
 import { getProgress } from '@/entities/progress/lib/progress';
 import { useToday } from '@/shared/runtime/useToday';
-import { Button } from '@/shared/ui/Button';
 import { NotFoundScreen } from '@/shared/ui/screens/NotFoundScreen';
 import { StackScreen } from '@/shared/ui/screens/StackScreen';
 import { TextButton } from '@/shared/ui/TextButton';
@@ -17,7 +16,7 @@ export function CredentialDetailScreen() {
   if (!totals) {
     return <NotFoundScreen />;
   }
-  const { archivedAt, cycles, id, name } = totals.credential;
+  const { cycles, id, name } = totals.credential;
   const progress = getProgress(totals, today, cycleIndex);
 
   return (
@@ -29,11 +28,6 @@ export function CredentialDetailScreen() {
           label="Edit"
           onPress={() => router.navigate({ pathname: '/credentials/[id]/edit', params: { id } })}
         />
-      }
-      footer={
-        archivedAt === null && (
-          <Button label="Add CE" icon="scan" onPress={() => router.navigate('/capture')} />
-        )
       }
     >
       <DetailList key={progress.cycle.cycleIndex} progress={progress} />

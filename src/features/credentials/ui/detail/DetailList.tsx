@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -15,6 +16,7 @@ import { ListRow } from '@/shared/ui/lists/ListRow';
 import { ScreenList } from '@/shared/ui/screens/ScreenList';
 import { SectionHeader } from '@/shared/ui/Section';
 import { Text } from '@/shared/ui/Text';
+import { TextButton } from '@/shared/ui/TextButton';
 
 import {
   type ActivityItem,
@@ -59,7 +61,7 @@ function ActivityItemView({ item, onExpand }: ActivityItemViewProps) {
       );
     case 'uncountedHeader':
       return (
-        <View style={styles.spacedHeader}>
+        <View style={styles.spaced}>
           <SectionHeader title="Not counted" />
         </View>
       );
@@ -95,7 +97,7 @@ export function DetailList({ progress }: { progress: Progress }) {
           <VerificationRow credential={credential} />
           <RequirementSections progress={progress} />
           <View>
-            <SectionHeader title="Counted this cycle" />
+            <SectionHeader title="Counted this cycle" action={credential.archivedAt === null && (<TextButton label="Add CE" onPress={() => router.navigate('/capture')} />)} />
             {sections.counted.length === 0 && (
               <Card>
                 <Text variant="callout" tone="secondary">
@@ -107,7 +109,7 @@ export function DetailList({ progress }: { progress: Progress }) {
         </View>
       }
       ListFooterComponent={
-        <View style={[styles.stack, styles.spacedHeader]}>
+        <View style={[styles.stack, styles.spaced]}>
           {sections.otherCycleCount > 0 && (
             <FormNote
               text={`${formatCount(sections.otherCycleCount, 'activity counts', 'activities count')} toward another cycle. Choose it at the top.`}
@@ -125,5 +127,5 @@ export function DetailList({ progress }: { progress: Progress }) {
 
 const styles = StyleSheet.create((theme) => ({
   stack: { gap: theme.spacing.md },
-  spacedHeader: { paddingTop: theme.spacing.md },
+  spaced: { paddingTop: theme.spacing.md },
 }));
