@@ -1,6 +1,20 @@
 import { expect, type Page } from '@playwright/test';
 
-import { pickDate } from './app';
+import { openApp, pickDate } from './app';
+
+/** Answered by `mockLookupPage`. */
+export const MOCK_LOOKUP_URL = 'https://board.example/lookup';
+
+export async function mockLookupPage(page: Page) {
+  await page.context().route(MOCK_LOOKUP_URL, (route) => route.fulfill({ body: 'Lookup' }));
+}
+
+/** Starts the app with the sample data and opens the Detail of the credential named `name`. */
+export async function openSampleCredential(page: Page, name: string, today = '2027-01-10') {
+  await openApp(page, { scenario: 'sample', today });
+  await page.getByRole('button', { name }).last().click();
+  await expect(page.getByRole('button', { name: 'Verify' })).toBeVisible();
+}
 
 /** Starts on the Dashboard and ends on the prefilled form. */
 export async function openTemplateForm(page: Page, query: string, templateName: string) {

@@ -97,7 +97,14 @@ export function DetailList({ progress }: { progress: Progress }) {
           <VerificationRow credential={credential} />
           <RequirementSections progress={progress} />
           <View>
-            <SectionHeader title="Counted this cycle" action={credential.archivedAt === null && (<TextButton label="Add CE" onPress={() => router.navigate('/capture')} />)} />
+            <SectionHeader
+              title="Counted this cycle"
+              action={
+                credential.archivedAt === null && (
+                  <TextButton label="Add CE" onPress={() => router.navigate('/capture')} />
+                )
+              }
+            />
             {sections.counted.length === 0 && (
               <Card>
                 <Text variant="callout" tone="secondary">
