@@ -101,6 +101,7 @@ const config: ExpoConfig = {
     // Mods run in reverse order, so this one is first in order to see every other entitlement.
     './plugins/withoutPushEntitlement',
     './plugins/withoutReplayedIntent',
+    './plugins/withLatestIntent',
     ['./plugins/withAndroidBackupRules', { excludedDirectories: ['certificates'] }],
     ['./plugins/withAndroidShortcuts', { shortcuts: SHORTCUTS }],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],

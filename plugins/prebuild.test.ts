@@ -18,6 +18,7 @@ const PREBUILD_INPUTS = [
   'plugins',
 ];
 const ANDROID_SOURCE_DIRECTORY = 'android/app/src/main';
+const MAIN_ACTIVITY_PATH = `${ANDROID_SOURCE_DIRECTORY}/java/app/perennial/mobile/MainActivity.kt`;
 const MANIFEST_PATH = 'src/main/AndroidManifest.xml';
 
 const resolveModule = createRequire(import.meta.url).resolve;
@@ -179,9 +180,16 @@ describe('the Android release project', () => {
   });
 
   test('discards a replayed intent before any library reads it', () => {
-    expect(
-      readOutput(`${ANDROID_SOURCE_DIRECTORY}/java/app/perennial/mobile/MainActivity.kt`),
-    ).toMatch(/fun onCreate\(.*LAUNCHED_FROM_HISTORY.*super\.onCreate/s);
+    expect(readOutput(MAIN_ACTIVITY_PATH)).toMatch(
+      /fun onCreate\(.*LAUNCHED_FROM_HISTORY.*super\.onCreate/s,
+    );
+  });
+
+  test('stores a new intent for the router to read at start-up', () => {
+    const source = readOutput(MAIN_ACTIVITY_PATH);
+
+    expect(source).toMatch(/class MainActivity.*fun onNewIntent\(.*setIntent\(intent\)/s);
+    expect(source.match(/fun onNewIntent\(/g)).toHaveLength(1);
   });
 
   test.each(['backup_rules', 'data_extraction_rules'])('%s excludes certificates', (name) => {
