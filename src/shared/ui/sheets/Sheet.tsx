@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from '../IconButton';
@@ -19,18 +19,36 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({ children, footer, isVisible, onClose, title, toolbar }: SheetProps) {
-  const insets = useSafeAreaInsets();
+export function Sheet({ isVisible, ...contentProps }: SheetProps) {
   return (
     <Modal
-      aria-label={title}
+      aria-label={contentProps.title}
       visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={contentProps.onClose}
     >
+      {/* An iOS tab's safe area includes the tab bar, which the modal covers. */}
+      <SafeAreaProvider>
+        <SheetContent {...contentProps} />
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+/** Mounts on each opening, so React Compiler cannot reuse the styles of an earlier theme. */
+function SheetContent({
+  children,
+  footer,
+  onClose,
+  title,
+  toolbar,
+}: Omit<SheetProps, 'isVisible'>) {
+  const insets = useSafeAreaInsets();
+  return (
+    <>
       <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -59,7 +77,7 @@ export function Sheet({ children, footer, isVisible, onClose, title, toolbar }: 
           {footer && <View style={styles.content}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </>
   );
 }
 

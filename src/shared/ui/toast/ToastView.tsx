@@ -4,13 +4,15 @@ import { useStore } from 'zustand';
 
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
-import { runToastAction, toastStore } from './toastStore';
+import { runToastAction, type Toast, toastStore } from './toastStore';
 
 export function ToastView() {
   const toast = useStore(toastStore, (state) => state.toast);
-  if (toast === null) {
-    return null;
-  }
+  return toast && <ToastContent toast={toast} />;
+}
+
+/** Mounts with the toast, so React Compiler cannot reuse the styles of an earlier theme. */
+function ToastContent({ toast }: { toast: Toast }) {
   return (
     <View role="status" style={styles.toast}>
       <Text variant="callout" tone="onToast" style={styles.message}>
