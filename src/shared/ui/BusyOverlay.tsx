@@ -14,9 +14,10 @@ interface BusyOverlayProps {
 export function BusyOverlay({ isVisible, message }: BusyOverlayProps) {
   const { theme } = useUnistyles();
   return (
-    <SpinnerOverlay visible={isVisible} overlayColor={theme.colors.scrim}>
+    // Without `spinnerKey`, each render remounts the content and resets the screen reader's focus.
+    <SpinnerOverlay spinnerKey="busy" visible={isVisible} overlayColor={theme.colors.scrim}>
       <View style={styles.container}>
-        <View accessible role="alert" style={styles.panel}>
+        <View accessible role="alert" aria-label={message} aria-live="polite" style={styles.panel}>
           <Spinner size="large" />
           <Text variant="bodyStrong" align="center">
             {message}

@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { CONTENT_TONE_ROLES, type ContentTone } from '../theme/tones';
@@ -12,12 +12,16 @@ interface SpinnerProps {
 
 export function Spinner({ accessibilityLabel, size = 'small', tone = 'accent' }: SpinnerProps) {
   const { theme } = useUnistyles();
+  const hasLabel = accessibilityLabel !== undefined;
   return (
-    <ActivityIndicator
-      aria-hidden={accessibilityLabel === undefined}
+    // The native ActivityIndicator ignores `aria-*` props, so the wrapper carries them.
+    <View
+      accessible={hasLabel}
+      role={hasLabel ? 'progressbar' : undefined}
+      aria-hidden={!hasLabel}
       aria-label={accessibilityLabel}
-      color={theme.colors[CONTENT_TONE_ROLES[tone]]}
-      size={size}
-    />
+    >
+      <ActivityIndicator aria-hidden color={theme.colors[CONTENT_TONE_ROLES[tone]]} size={size} />
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 /** A themed text input without a frame. The enclosing field draws the focus outline. */
@@ -9,6 +9,8 @@ export function BareTextInput({ style, ...props }: TextInputProps & { ref?: Ref<
     <TextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
+      // iOS takes the caret color from `selectionColor`; Android would draw it as an opaque highlight.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
       selectionHandleColor={colors.accent}
       {...props}
       style={[styles.input, style]}

@@ -23,12 +23,15 @@ export function SwitchRow({
     <RowFrame>
       <RowContent {...contentProps} />
       <Switch
-        aria-label={accessibilityLabel ?? contentProps.title}
+        // The native Switch ignores `aria-label`.
+        accessibilityLabel={accessibilityLabel ?? contentProps.title}
         value={isOn}
         onValueChange={onChange}
         disabled={isDisabled}
         hitSlop={12}
         thumbColor={colors.paper}
+        // On iOS, Switch defaults to `flex-start`.
+        style={{ alignSelf: 'center' }}
         trackColor={{ false: colors.outline, true: colors.accent }}
       />
     </RowFrame>
