@@ -25,8 +25,8 @@ const OCR_LONG_EDGE_PX = 2200;
 const CONFIRMATION_LONG_EDGE_PX = 1700;
 const OCR_JPEG_QUALITY = 0.92;
 
-/** Below this score the name is a venue's or a guess, and the provider's may be in a picture. */
-const MIN_PROVIDER_SCORE = 0.6;
+/** Below this score a title or a provider is a guess, and the right one may be in a picture. */
+const MIN_NAME_SCORE = 0.6;
 
 const EMPTY_LAYER: PageText = { width: 1, height: 1, lines: [] };
 
@@ -56,7 +56,7 @@ async function readTextLayer(services: ReadingServices, file: CertificateFile, p
 
 const hasMissingField = (fields: StagedFields) =>
   FIELD_NAMES.some((name) => fields[name].value === null) ||
-  fields.provider.score < MIN_PROVIDER_SCORE;
+  Math.min(fields.provider.score, fields.title.score) < MIN_NAME_SCORE;
 
 /**
  * Reads a stored certificate from its text layer, and from OCR where the layer leaves a field

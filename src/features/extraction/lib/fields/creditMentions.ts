@@ -2,6 +2,7 @@ import { type CategoryId, GENERAL_CATEGORY } from '@/entities/category/model';
 
 import { maskSpans } from '../layout/maskSpans';
 import { getLineAt, getTextBefore, type Page, type Span } from '../layout/page';
+import { US_STATE, US_STATE_CODE } from '../vocabulary/regions';
 import { compileTerms, joinTerms } from '../vocabulary/terms';
 import { findPrintedTopics, GENERAL_CREDIT_TYPE } from '../vocabulary/topics';
 import { getUnit, type Unit } from '../vocabulary/units';
@@ -15,6 +16,8 @@ export interface CreditMention extends Pick<Amount, 'form' | 'isRange' | 'quanti
   role: CreditRole;
   isTotal: boolean;
   isTableRow: boolean;
+  /** Whether the amount covers one day or session, so that it adds to others like it. */
+  isSegment: boolean;
   /** Whether the wording says that this amount is a part of another. */
   isPart: boolean;
   /** The credit types that the wording names; more than one for "ethics and professionalism". */
@@ -64,10 +67,16 @@ const CLAUSE_BREAK =
   /[\d,;:~]|\b(?:includ|and (?:is|has)\b|for (?:the|its|compl|attend|partic|success)|on |by |from )/i;
 const LIST_CONTINUATION = /(?:\band|\bor|[/(=]) ?$/i;
 const PART_CUE = compileTerms`includ(?:es|ing|ed), of (?:which|these|this|that|those), inclusive`;
+const SEGMENT_CUE = compileTerms`
+ (?:day|session|part|module|week) (?:\d|one|two|three), lecture, lab, didactic, practicum, morning, afternoon, theory, hands-on`;
+const JURISDICTION = compileTerms`${US_STATE}, ^${US_STATE_CODE}, nurs(?:es?|ing), physicians?, pharmacists?, total`;
 const UNCHECKED_BOX = /(?:[☐□○◯]|\[ ?\])[^☒☑✓✔]*$/;
 /** The digit in the name of a credit, as in "AMA PRA Category 1" and "AOA 1-A". */
 const CREDIT_NAME_DIGIT =
   /(?<=\b(?:category|cat\.?) ?)[12](?:-?[AB]\b|(?!\.?\d))|(?<=\bAOA )[12]-?[AB]\b/gi;
+
+/** The length of a credit hour in a label, as in "Total 50-minute hours". */
+const HOUR_LENGTH = /\b[56]0[ -]min(?:ute|\.)?(?= (?:credit|hour|state|jurisdiction))/gi;
 
 const getClause = (amount: Amount) => amount.textAfter.split(CLAUSE_BREAK)[0]!;
 
@@ -111,7 +120,7 @@ function getRole(amount: Amount, unit: Unit, previous?: CreditMention): CreditRo
   return role ?? (continuesList ? previous.role : 'stated');
 }
 
-function createMention(amount: Amount, previous?: CreditMention): CreditMention {
+function createMention(amount: Amount, lineText: string, previous?: CreditMention): CreditMention {
   const { start, end, quantity, form, isRange, unitText, textAfter, rowTexts } = amount;
   const lead = amount.lead.slice(-40);
   const unit = getUnit(unitText);
@@ -124,24 +133,25 @@ function createMention(amount: Amount, previous?: CreditMention): CreditMention 
     isPart:
       previous !== undefined && (hasPartCue || (continuesParts && LIST_CONTINUATION.test(lead))),
     isTableRow: rowTexts.length > 0,
+    isSegment:
+      rowTexts.length > 0
+        ? !JURISDICTION.test(rowTexts.join(' '))
+        : SEGMENT_CUE.test(`${lineText} ${unitText}`),
     categories: findCategories(amount),
   };
 }
 
 /** Returns each amount of credit on the page. A number inside `titleSpan` belongs to the title. */
 export function findCreditMentions(page: AnalyzedPage, titleSpan?: Span): CreditMention[] {
-  const text = maskSpans(
-    maskSpans(page.text, page.dateMentions),
-    titleSpan ? [titleSpan] : [],
-  ).replace(CREDIT_NAME_DIGIT, (digits) => 'I'.padEnd(digits.length, '-'));
+  const text = maskSpans(maskSpans(page.text, page.dateMentions), titleSpan ? [titleSpan] : [])
+    .replace(CREDIT_NAME_DIGIT, (digits) => 'I'.padEnd(digits.length, '-'))
+    .replace(HOUR_LENGTH, (length) => 'hour'.padStart(length.length, '-'));
   const mentions: CreditMention[] = [];
   for (const amount of findAmounts(page, text)) {
     const lineStart = Math.max(getLineAt(page, amount.start).start, amount.start - 60);
-    if (
-      !isDefinition(page, text, amount) &&
-      !UNCHECKED_BOX.test(text.slice(lineStart, amount.start))
-    ) {
-      mentions.push(createMention(amount, mentions.at(-1)));
+    const lineText = text.slice(lineStart, amount.start);
+    if (!isDefinition(page, text, amount) && !UNCHECKED_BOX.test(lineText)) {
+      mentions.push(createMention(amount, lineText, mentions.at(-1)));
     }
   }
   return mentions;

@@ -10,7 +10,7 @@ export interface Credit extends CreditMention {
   hours: number;
 }
 
-const HOURS_PER_UNIT = { hour: 1, minute: 1 / 60, academic: 0, point: 0 };
+const HOURS_PER_UNIT = { hour: 1, minute: 1 / 60, point: 1, academic: 0, moc: 0 };
 
 export const getTopic = (credit: Credit) => credit.categories[0];
 

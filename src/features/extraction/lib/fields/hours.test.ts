@@ -59,6 +59,8 @@ describe('hours that pass', () => {
     ['You earned 1.5 hours.\n\n\nUp next: Sand Tray Basics (3 CE hours)', 1.5],
     ['Hours: 2\n\n\nRecommended for you\nStroke Scales\n+1.0 contact hour', 2],
     ['attended 4.5 of the 6 contact hours', 4.5],
+    ['Lecture hours: 4\nLab hours: 4\nTotal hours: 8', 8],
+    ['Minutes attended: 104\nCPE earned: 2', 2],
     ['Hours: 0.25', 0.25],
     ['Hours: 100', 100],
   ])('reads %j as %d', (text, value) => {
@@ -88,6 +90,13 @@ describe('hours that need review', () => {
     ['Learning time: 2.00 - 2.50 h', 2, 'Lists a range of hours'],
     ['A 3-hour non-credit course', 3, 'Says it carries no credit'],
     ['3 semester credits', null, 'Lists academic credit, not hours'],
+    ['Day 1: 6 hours\nDay 2: 6 hours', 12, 'Added up from several lines'],
+    [
+      'Total 60-minute hours: 1.5\nTotal 50-minute hours: 1.8',
+      1.5,
+      'Lists different amounts of credit',
+    ],
+    ['20 points', 20, 'Lists points, not hours'],
     ['Hours: 120', null, 'Hours must be from 0.25 to 100'],
     ['Hours: 0.2', null, 'Hours must be from 0.25 to 100'],
     ['A 3-day course, 8:00 AM to 4:30 PM', null, 'No hours found'],

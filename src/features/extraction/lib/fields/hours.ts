@@ -36,8 +36,9 @@ const DOUBTS = {
   competingTotals: { score: 0.5, reason: 'Lists different amounts of credit' },
   differentDuration: { score: 0.7, reason: 'Credit and course length differ' },
   range: { score: 0.5, reason: 'Lists a range of hours' },
-  summedParts: { score: 0.7, reason: 'Added up from several topics' },
+  summedParts: { score: 0.7, reason: 'Added up from several lines' },
   assumedCeu: { score: 0.7, reason: 'Check how many hours a CEU is' },
+  assumedPoint: { score: 0.7, reason: 'Lists points, not hours' },
   noCredit: { score: 0.4, reason: 'Says it carries no credit' },
   unclaimed: { score: 0.7, reason: 'Check the hours you claimed' },
   decimalPoint: { score: 0.75, reason: 'Check for a missed decimal point' },
@@ -87,6 +88,13 @@ function isRival(other: Credit, total: Credit): boolean {
   );
 }
 
+/** Providers round down to a quarter or a half, and many count a 50-minute hour. */
+const isCreditForDuration = (creditHours: number, durationHours: number) =>
+  [1, FIFTY_MINUTE_HOUR_RATIO].some((ratio) => {
+    const surplusHours = ratio * durationHours - creditHours;
+    return surplusHours > -0.02 && surplusHours < 0.25;
+  });
+
 function chooseTotal(credits: Credit[]): Total | undefined {
   const role = ROLES.find((name) => credits.some((credit) => credit.role === name));
   const [lowest] = credits
@@ -98,8 +106,7 @@ function chooseTotal(credits: Credit[]): Total | undefined {
   }
   const others = credits.filter((credit) => credit.hours !== total.hours);
   const hasOtherDuration = others.some(
-    ({ role, hours }) =>
-      role === 'duration' && Math.abs(hours * FIFTY_MINUTE_HOUR_RATIO - total.hours) > 0.01,
+    ({ role, hours }) => role === 'duration' && !isCreditForDuration(total.hours, hours),
   );
   const evidence = [
     ROLE_EVIDENCE[total.role],
@@ -112,6 +119,26 @@ function chooseTotal(credits: Credit[]): Total | undefined {
   return { ...total, evidence };
 }
 
+const sumCredits = (credits: Credit[]): Total => ({
+  ...credits[0]!,
+  hours: sumHours(credits.map(({ hours }) => hours)),
+  evidence: [DOUBTS.summedParts],
+});
+
+/** The rows of a table can be separate courses, so only days and sessions confirm a total. */
+function findTotalOfSegments(segments: Credit[], others: Credit[]): Total {
+  const total = chooseTotal(others);
+  const sum = sumCredits(segments);
+  if (!total || isLimit(total)) {
+    return sum;
+  }
+  const isConfirmed = total.hours === sum.hours && !segments.some(({ isTableRow }) => isTableRow);
+  return {
+    ...total,
+    evidence: [...total.evidence, ...includeIf(!isConfirmed, DOUBTS.competingTotals)],
+  };
+}
+
 /** Prefers a printed total, then the sum of several credit types, then the one typed amount. */
 function findTotal(credits: Credit[], topicCredits: Credit[]): Total | undefined {
   const wholes = credits.filter((credit) => !credit.isPart);
@@ -119,13 +146,21 @@ function findTotal(credits: Credit[], topicCredits: Credit[]): Total | undefined
     (credit) =>
       getTopic(credit) === undefined || (credit.isTotal && getTopic(credit) === GENERAL_CATEGORY),
   );
-  if (untyped.some((credit) => !isLimit(credit) && credit.role !== 'duration')) {
+  const segments = untyped.filter((credit) => credit.isSegment && !credit.isTotal);
+  if (segments.length > 1) {
+    return findTotalOfSegments(
+      segments,
+      untyped.filter((credit) => !segments.includes(credit)),
+    );
+  }
+  if (
+    untyped.some((credit) => !isLimit(credit) && (credit.role !== 'duration' || credit.isTotal))
+  ) {
     return chooseTotal(untyped);
   }
   const addends = topicCredits.filter((credit) => !credit.isPart);
   if (new Set(addends.map(getTopic)).size > 1) {
-    const hours = sumHours(addends.map((credit) => credit.hours));
-    return { ...addends[0]!, hours, evidence: [DOUBTS.summedParts] };
+    return sumCredits(addends);
   }
   return chooseTotal(wholes.filter((credit) => credit.form !== 'share' || credit.isTotal));
 }
@@ -147,6 +182,7 @@ function findDoubts(page: Page, total: Credit, credits: Credit[]): Evidence[] {
   const mayLackPoint = isOcr && !isRepeated && POSSIBLE_DECIMAL.test(getSpanText(page, total));
   return [
     ...includeIf(total.isRange, DOUBTS.range),
+    ...includeIf(total.unit === 'point', DOUBTS.assumedPoint),
     ...includeIf(total.unit === 'ceu', DOUBTS.assumedCeu),
     ...includeIf(hasUnexplainedPart, DOUBTS.competingTotals),
     ...includeIf(NO_CREDIT_STATEMENT.test(page.text), DOUBTS.noCredit),

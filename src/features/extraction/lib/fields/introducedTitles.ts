@@ -31,7 +31,7 @@ const ACTIVITY_KIND = /^ (?:the|an?|our|this)(?: [a-z\d-]+)+$/;
 const ACTIVITY_DESCRIPTION = new RegExp(
   String.raw`^${joinTerms`
     :, \s(?:(?:[a-z\d][\w.-]*|[A-Z]{2,5}(?:-[a-z]+)?) ){0,9}?(?:${ACTIVITY_NOUN}|(?:en)?titled|called)(?:,? (?:(?:en)?titled|called|on|in))?[:,]?,
-    \sthe, ,(?: [a-z]+){1,4},(?: the)?`}? (?=[A-ZÀ-Þ“"‘']|\d{4} |\d+(?:th|st|nd|rd) )`,
+    \s(?:the|an?|our)(?: [a-z\d][\w-]*){0,3}, ,(?: [a-z]+){1,4},(?: the)?`}? (?=[A-ZÀ-Þ“"‘']|\d{4} |\d+(?:th|st|nd|rd) )`,
 );
 const UNCLEAR_END = /^\S+$| (?:at|by) |,\s[A-Z]\S+$/;
 const MAX_SKIPPED_BLOCK_COUNT = 2;

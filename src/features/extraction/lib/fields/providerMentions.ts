@@ -45,7 +45,7 @@ const CERTIFYING_PREDICATE = compileGlobal(
 const AGENT_PHRASE = compileGlobal(
   String.raw`\b${joinTerms`
     (?:${PROVIDING_VERB}|authorized|implemented|developed) (?:online |live |jointly )?by,
-    (?:offered|provided) through, on behalf of, activity is approved by(?=[^.]{3,60}\ban organization accredited)`}:? (?:the )?`,
+    (?:offered|provided) through, (?<=\n)by, on behalf of, activity is approved by(?=[^.]{3,60}\ban organization accredited)`}:? (?:the )?`,
 );
 const PREPOSITION = /\b[a-z]+ (?:of|from|with|through|at) (?:the )?(?=[A-Z])/g;
 const PLACE_OR_DATE = / (?:on|in) (?=\S+$)| at (?!\S+$)/;

@@ -25,12 +25,16 @@ import {
   TITLE_EVIDENCE,
 } from './titleCandidate';
 import { checkContinuation } from './titleContinuation';
+import { isTitleCase } from './titleText';
 
 const SEVERAL_TITLES: Evidence = { score: 0.6, reason: 'Shows more than one title' };
 
 const MIN_ONE_WORD_LENGTH = 9;
 const DOMINANT_FONT_RATIO = 1.3;
 const SIGNATURE_AREA_TOP = 0.75;
+const PLAIN_TITLE = /^(?:[^\s\d]+ ){2,14}[^\s\d]+$/;
+/** Signatures and seals are large, and OCR reads them with less confidence than this. */
+const MIN_DISPLAY_CONFIDENCE = 0.65;
 /** A sentence or an identifier, which a label such as "Course" can also precede. */
 const NOT_A_TITLE = /^[a-z]+ |^\S*\d\S*$/;
 
@@ -41,8 +45,11 @@ function getLabelEvidence(label: string, text: string): Evidence | undefined {
   if (!SUBJECT_LABEL.test(label)) {
     return undefined;
   }
-  const mayBeCategory = text.split(' ').length <= 3 && findPrintedTopics(text).length > 0;
-  return mayBeCategory ? TITLE_EVIDENCE.plainText : TITLE_EVIDENCE.subjectLabel;
+  if (text.split(' ').length > 3) {
+    return TITLE_EVIDENCE.subjectLabel;
+  }
+  const mayBeCategory = findPrintedTopics(text).length > 0;
+  return mayBeCategory ? TITLE_EVIDENCE.plainText : TITLE_EVIDENCE.shortSubjectLabel;
 }
 
 /** Whether the value is the first of several rows under a column header. */
@@ -80,21 +87,22 @@ function proposeDisplayTitle(page: AnalyzedPage, providerSpans: Span[]): Candida
   const valueStarts = new Set(
     page.labeledValues.filter(({ position }) => position !== 'above').map(({ start }) => start),
   );
-  const [largest, second] = page.blocks
-    .filter((block) => block.fontSize > DISPLAY_FONT_RATIO * page.bodyFontSize)
-    .filter((block) => block.firstLine.top < SIGNATURE_AREA_TOP)
-    .filter((block) => !valueStarts.has(block.start))
+  const blocks = page.blocks
+    .filter((block) => block.firstLine.top < SIGNATURE_AREA_TOP && !valueStarts.has(block.start))
+    .filter((block) => block.firstLine.confidence >= MIN_DISPLAY_CONFIDENCE)
     .filter((block) => isUnexplained(page, block, providerSpans))
     .sort((first, other) => other.fontSize - first.fontSize);
-  const mayBeHolder = page.holderLine === undefined && hasPersonNameShape(largest?.text ?? '');
-  if (!largest || (mayBeHolder && !second)) {
-    return [];
-  }
-  if (mayBeHolder && second && !hasPersonNameShape(second.text)) {
-    return createTitleCandidate(page, second, TITLE_EVIDENCE.displayText);
+  const names = page.holderLine ? [] : blocks.filter(({ text }) => hasPersonNameShape(text));
+  const titles = blocks.filter((block) => block !== names[0]);
+  const [largest, second] = titles.filter(
+    (block) => block.fontSize > DISPLAY_FONT_RATIO * page.bodyFontSize,
+  );
+  if (!largest) {
+    const plainTitle = titles.find(({ text }) => isTitleCase(text) && PLAIN_TITLE.test(text));
+    return plainTitle ? createTitleCandidate(page, plainTitle, TITLE_EVIDENCE.guess) : [];
   }
   const isDominant =
-    !mayBeHolder &&
+    !names.includes(largest) &&
     largest.text.includes(' ') &&
     (!second || largest.fontSize > DOMINANT_FONT_RATIO * second.fontSize);
   return createTitleCandidate(

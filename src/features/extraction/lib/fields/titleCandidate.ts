@@ -15,9 +15,11 @@ export const TITLE_EVIDENCE = {
   quoted: { score: 0.94 },
   introduced: { score: 0.93 },
   inSentence: { score: 0.88 },
-  subjectLabel: { score: 0.86 },
+  subjectLabel: { score: 0.87 },
+  shortSubjectLabel: { score: 0.86 },
   onlyDisplayText: { score: 0.86 },
-  displayText: { score: 0.6, reason: UNCONFIRMED },
+  guess: { score: 0.4, reason: UNCONFIRMED },
+  displayText: { score: 0.75, reason: UNCONFIRMED },
   plainText: { score: 0.7, reason: UNCONFIRMED },
   unclearEnd: { score: 0.7, reason: 'Check where the title ends' },
 } satisfies Record<string, Evidence>;
@@ -25,7 +27,7 @@ export const TITLE_EVIDENCE = {
 export const DISPLAY_FONT_RATIO = 1.15;
 
 const CREDIT_PHRASE =
-  /^(?:[\d.]+|one|two|three|four|five|six|seven|eight) (?:\S+ ){0,5}(?:hours?|credits?|ce[uh]s?|pd[hu]s?|units?)\b|\b(?:awarded|earned) [\d.]+ /i;
+  /^(?:[\d.]+|one|two|three|four|five|six|seven|eight) (?:\S+ ){0,5}(?:hours?|credits?|ce[uh]s?|pd[hu]s?|units?)\b|\b(?:awarded|earned) [\d.]+ |\b(?:hours?|credits?|ceus?)\W{0,4} [\d.]+$/i;
 const WRAPPED_HYPHEN = /(?<=[A-Za-z])- (?!and |or |to )/g;
 /** A date this close to the start of a block follows only a word such as "on" or "Completed". */
 const DATE_PREFIX_LENGTH = 14;

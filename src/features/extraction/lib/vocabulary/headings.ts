@@ -11,7 +11,7 @@ export const HEADING_WORDS = createWordSet(`
 
 const HEADING_PHRASE = compileTerms`
   ^(?:\S+ ){0,3}(?:certificate|statement|record|verification|confirmation|proof|documentation|letter) of (?:\S+ ){0,3}(?:completion|attendance|participation|credits?|achievement|education|training|learning|hours),
-  ^(?:\S+ ){0,4}(?:certificate|transcript)$, ^(?:minimum |mandatory )?continuing (?:\S+ )?education [-–—]`;
+  ^certificate of \S+$, ^(?:\S+ ){0,4}(?:certificate|transcript)$, ^(?:minimum |mandatory )?continuing (?:\S+ )?education [-–—]`;
 
 /** Whether `text` names the kind of document, such as "Certificate of Completion". */
 export const isHeading = (text: string) =>

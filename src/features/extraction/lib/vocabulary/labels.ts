@@ -7,7 +7,7 @@ export const ACTIVITY_NOUN = joinTerms`
 
 const ACTIVITY_QUALIFIER = joinTerms`
   c[elmnp]e, ce, cpd, pd, mcle, educational, education, continuing education, learning, training,
-  online, live, approved, accredited, completed, professional development, enduring, self-study`;
+  online, live, approved, accredited, completed, professional development, enduring, self-study, journal`;
 const ACTIVITY = `(?:${ACTIVITY_QUALIFIER} )?${ACTIVITY_NOUN}(?: ?(?:/|or) ?${ACTIVITY_NOUN})?`;
 
 export const TITLE_LABEL = compileExactTerms`

@@ -1,7 +1,7 @@
 import { isLabel } from './labels';
 import { compileTerms, joinTerms } from './terms';
 
-export type Unit = 'academic' | 'ceu' | 'hour' | 'minute' | 'point';
+export type Unit = 'academic' | 'ceu' | 'hour' | 'minute' | 'moc' | 'point';
 
 export const UNIT_WORD = joinTerms`
   hours?, hrs?, h, credits?, units?, points?, minutes?, mins?, ceus?, ces?, cehs?, cpeus?, cpes?, cmes?, cnes?, m?cles?,
@@ -10,10 +10,11 @@ export const UNIT_WORD = joinTerms`
 /** The first pattern that matches the wording of an amount decides its unit. */
 const UNIT_CUES: [Unit, RegExp][] = [
   ['academic', compileTerms`semester, quarter (?:credit|hour|unit)s?, graduate, academic, college`],
-  ['point', compileTerms`moc, maintenance of certification`],
+  ['moc', compileTerms`moc, maintenance of certification`],
   ['minute', compileTerms`minutes?, mins?`],
   ['hour', compileTerms`hours?, hrs?, ceus? ?/ ?(?:cpe|pdh|pdu|ce)s?, (?:cpe|pdh|pdu)s? ?/ ?ceus?`],
   ['ceu', compileTerms`ceus?, continuing education units?`],
+  ['point', compileTerms`points?`],
 ];
 
 /** Any other credit, such as a CME credit or a PDU, counts as one hour. */
