@@ -15,7 +15,7 @@ it('counts an activity once however many credentials list it', async () => {
   expect(getExportSummary(loadExportContent(runtime), 2)).toEqual({
     subject: '2 licenses · All dates',
     title: '5 activities',
-    detail: 'With 1 certificate. 4 activities have no certificate.',
+    detail: '1 certificate to attach\n4 activities without a certificate',
     note: '1 activity with no license will be in the CSV only.',
     activityRowCount: 8,
     cycleRowCount: 2,

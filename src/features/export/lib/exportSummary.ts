@@ -33,13 +33,13 @@ function describeTranscript({ credentials, period }: ExportContent, selectedCoun
   }
   const certificateIds = activities.flatMap(({ certificateId }) => certificateId ?? []);
   const withoutCount = activities.length - certificateIds.length;
-  const attachedText = `With ${formatCount(new Set(certificateIds).size, 'certificate')}.`;
-  const withoutText = `${formatActivityCount(withoutCount)} ${withoutCount === 1 ? 'has' : 'have'} no certificate.`;
+  const attachedText = `${formatCount(new Set(certificateIds).size, 'certificate')} to attach`;
+  const withoutText = `${formatActivityCount(withoutCount)} without a certificate`;
   return {
     title: formatActivityCount(activities.length),
     detail: [certificateIds.length > 0 && attachedText, withoutCount > 0 && withoutText]
       .filter(Boolean)
-      .join(' '),
+      .join('\n'),
   };
 }
 

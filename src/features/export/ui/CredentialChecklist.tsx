@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import type { CredentialTotals } from '@/entities/progress/model';
 import type { CalendarDate } from '@/shared/lib/calendarDate';
-import { formatCount } from '@/shared/lib/formatCount';
 import { formatDateRange } from '@/shared/lib/formatDate';
 import { useToday } from '@/shared/runtime/useToday';
 import { Badge } from '@/shared/ui/Badge';
@@ -23,8 +22,11 @@ function describeScope(totals: CredentialTotals, period: ExportPeriod, today: Ca
     return 'No previous cycle';
   }
   const [firstTotals] = cycleTotals;
-  if (firstTotals === undefined || cycleTotals.length > 1) {
-    return `${formatCount(cycleTotals.length, 'cycle')} in this period`;
+  if (firstTotals === undefined) {
+    return 'No cycle in this period';
+  }
+  if (cycleTotals.length > 1) {
+    return `${cycleTotals.length} cycles in this period`;
   }
   const { cycleStart, cycleEnd } = firstTotals.cycle;
   return `${formatDateRange(cycleStart, cycleEnd)}\n${describeCycleResult(firstTotals, today)}`;

@@ -11,7 +11,7 @@ export function HolderNameField() {
   return (
     <TextField
       label="Name on transcript (optional)"
-      placeholder="As on your license"
+      placeholder="Full name"
       value={useSetting('holderName')}
       onChangeText={(holderName) => updateSettings(runtime, { holderName }).catch(reportSaveError)}
       maxLength={MAX_NAME_LENGTH}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -43,6 +44,13 @@ export function OmittedCertificatesView({
   onShare,
 }: OmittedCertificatesViewProps) {
   const items = getOmittedActivities(certificates);
+
+  function openActivity(id: string) {
+    // A new certificate would make this transcript stale, so it is discarded.
+    onBack();
+    router.push(`/activities/${id}`);
+  }
+
   return (
     <StackScreen
       title="Before you share"
@@ -69,6 +77,7 @@ export function OmittedCertificatesView({
               subtitle={formatDate(activity.completedOn)}
               icon={REMEDIES[reason].icon}
               isEmphasized
+              onPress={() => openActivity(activity.id)}
             >
               <Text variant="caption" tone="warning">
                 {OMISSION_LABELS[reason]}. {REMEDIES[reason].text}
