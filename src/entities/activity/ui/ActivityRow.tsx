@@ -2,11 +2,12 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { CertificateThumbnail } from '@/entities/certificate/ui/CertificateThumbnail';
-import { formatNearDate } from '@/shared/lib/formatDate';
+import { formatMonthDay, formatNearDate } from '@/shared/lib/formatDate';
 import { formatHours } from '@/shared/lib/hours';
 import { useToday } from '@/shared/runtime/useToday';
 import { ListRow } from '@/shared/ui/lists/ListRow';
 import { Text } from '@/shared/ui/Text';
+import { useIsLargeText } from '@/shared/ui/useIsLargeText';
 
 import { openActivity } from '../lib/openActivity';
 import type { Activity } from '../model';
@@ -17,21 +18,22 @@ interface ActivityRowProps {
   hours?: number;
   /** Replaces the provider and the date. */
   subtitle?: string;
+  /** For a row under a header that names the year. */
+  omitsYear?: boolean;
 }
 
 /** Opens Activity Detail when pressed. */
-export function ActivityRow({ activity, hours, subtitle }: ActivityRowProps) {
+export function ActivityRow({ activity, hours, omitsYear = false, subtitle }: ActivityRowProps) {
   const today = useToday();
   const { certificateId, completedOn, id, provider, title } = activity;
+  const dateText = omitsYear ? formatMonthDay(completedOn) : formatNearDate(completedOn, today);
 
   return (
     <ListRow
       isEmphasized
       title={title}
       titleLineCount={2}
-      subtitle={
-        subtitle ?? [provider, formatNearDate(completedOn, today)].filter(Boolean).join(' · ')
-      }
+      subtitle={subtitle}
       leading={<CertificateThumbnail certificateId={certificateId} />}
       trailing={
         <View style={styles.hours}>
@@ -45,8 +47,37 @@ export function ActivityRow({ activity, hours, subtitle }: ActivityRowProps) {
       }
       accessory={null}
       onPress={() => openActivity(id)}
-    />
+    >
+      {subtitle === undefined && <Byline provider={provider} dateText={dateText} />}
+    </ListRow>
   );
 }
 
-const styles = StyleSheet.create({ hours: { alignItems: 'flex-end' } });
+/** Truncates a long provider, never the date. */
+function Byline({ dateText, provider }: { dateText: string; provider: string }) {
+  const isLargeText = useIsLargeText();
+  if (isLargeText || provider === '') {
+    return (
+      <Text variant="caption" tone="secondary">
+        {provider === '' ? dateText : `${provider} · ${dateText}`}
+      </Text>
+    );
+  }
+  return (
+    <View style={styles.byline}>
+      <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.provider}>
+        {provider}
+      </Text>
+      <Text variant="caption" tone="secondary" style={styles.date}>
+        · {dateText}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hours: { alignItems: 'flex-end' },
+  byline: { flexDirection: 'row', gap: 4 },
+  provider: { flexShrink: 1 },
+  date: { flexShrink: 0 },
+});

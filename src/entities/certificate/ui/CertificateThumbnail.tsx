@@ -13,9 +13,9 @@ import type { Certificate } from '../model';
 /** Decorative: the enclosing row carries the label. */
 export function CertificateThumbnail({ certificateId }: { certificateId: null | string }) {
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, certificateId === null && styles.emptyFrame]}>
       {certificateId === null ? (
-        <Placeholder icon="edit" />
+        <Placeholder icon="paperclip" />
       ) : (
         <StoredThumbnail key={certificateId} certificateId={certificateId} />
       )}
@@ -89,6 +89,12 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.separator,
     borderRadius: theme.radii.small,
     backgroundColor: theme.colors.inset,
+  },
+  emptyFrame: {
+    borderStyle: 'dashed',
+    borderColor: theme.colors.outline,
+    backgroundColor: 'transparent',
+    opacity: 0.6,
   },
   page: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: theme.spacing.xs },
   line: (width: `${number}%`) => ({

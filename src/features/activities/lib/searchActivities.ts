@@ -37,9 +37,14 @@ type ActivityTuple = [
 
 const isLiveLink = isNull(activityCredentialTable.deletedAt);
 
-/** iOS types curly quotes, and certificates print either kind. */
-const getSearchKey = (text: string) =>
-  normalizeText(text).replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+const NON_ASCII_PATTERN = /[^ -~]/;
+
+/** iOS types curly quotes, and certificates print either kind. ASCII text needs only lowercasing. */
+function getSearchKey(text: string): string {
+  return NON_ASCII_PATTERN.test(text)
+    ? normalizeText(text).replace(/[‘’]/g, "'").replace(/[“”]/g, '"')
+    : text.toLowerCase();
+}
 
 function isUnlinked(database: Database): SQL {
   const linkedIds = database
@@ -111,8 +116,9 @@ export function searchActivities(database: Database, filter: ActivityFilter): Se
 
   for (const tuple of selectActivityTuples(database, filter)) {
     const [id, completedOn, , text] = tuple;
-    const hours = getMatchingHours(tuple, filter.category);
-    if (hours !== null && (text === null || hasEveryTerm(getSearchKey(text)))) {
+    const isTextMatch = text === null || hasEveryTerm(getSearchKey(text));
+    const hours = isTextMatch ? getMatchingHours(tuple, filter.category) : null;
+    if (hours !== null) {
       results.push({ id, completedOn, hours });
     }
   }

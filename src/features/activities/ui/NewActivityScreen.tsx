@@ -42,7 +42,7 @@ export function NewActivityScreen() {
               icon="paperclip"
               title={attachment.fileName}
               titleLineCount={2}
-              subtitle="Saved with this activity"
+              subtitle="Will be attached when you save"
               trailing={
                 <IconButton
                   icon="close"

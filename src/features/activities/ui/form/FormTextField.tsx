@@ -8,13 +8,20 @@ import type { ActivityFormControl } from '../../lib/useActivityForm';
 interface FormTextFieldProps extends TextFieldProps {
   control: ActivityFormControl;
   name: FieldPathByValue<ActivityFormValues, string | undefined>;
+  rules?: { deps: keyof ActivityFormValues };
 }
 
-export function FormTextField({ control, name, onChangeText, ...fieldProps }: FormTextFieldProps) {
+export function FormTextField({
+  control,
+  name,
+  onChangeText,
+  rules,
+  ...fieldProps
+}: FormTextFieldProps) {
   const {
     field: { onBlur, onChange, ref, value },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules });
 
   return (
     <TextField

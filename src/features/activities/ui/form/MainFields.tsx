@@ -11,6 +11,9 @@ import type { ActivityFormControl } from '../../lib/useActivityForm';
 import type { FieldReview } from '../../lib/useFieldReview';
 import { FormHoursField, FormTextField } from './FormTextField';
 
+/** Changing the hours or the category can resolve an error in the split. */
+const SPLIT_DEPENDENCY = { deps: 'categorySplit' } as const;
+
 interface MainFieldsProps {
   control: ActivityFormControl;
   review: FieldReview;
@@ -20,7 +23,7 @@ interface MainFieldsProps {
 export function MainFields({ categorySources, control, review }: MainFieldsProps) {
   const today = useToday();
   const date = useController({ control, name: 'completedOn' });
-  const category = useController({ control, name: 'category' });
+  const category = useController({ control, name: 'category', rules: SPLIT_DEPENDENCY });
   // A warning badge and its reason need the full width.
   const isStacked = review.failingNames.some((name) => name === 'hours' || name === 'category');
 
@@ -43,7 +46,9 @@ export function MainFields({ categorySources, control, review }: MainFieldsProps
     },
   });
 
-  const hoursField = <FormHoursField label="Hours" {...getTextProps('hours')} />;
+  const hoursField = (
+    <FormHoursField label="Hours" rules={SPLIT_DEPENDENCY} {...getTextProps('hours')} />
+  );
   const categoryField = (
     <CategoryField
       label="Category"
@@ -54,8 +59,18 @@ export function MainFields({ categorySources, control, review }: MainFieldsProps
 
   return (
     <>
-      <FormTextField label="Title" autoCapitalize="words" {...getTextProps('title')} />
-      <FormTextField label="Provider" autoCapitalize="words" {...getTextProps('provider')} />
+      <FormTextField
+        label="Title"
+        placeholder="Course or event"
+        autoCapitalize="words"
+        {...getTextProps('title')}
+      />
+      <FormTextField
+        label="Provider"
+        placeholder="Who offered it"
+        autoCapitalize="words"
+        {...getTextProps('provider')}
+      />
       <DateField
         label="Completed on"
         maximumDate={today}

@@ -26,7 +26,7 @@ function ListedActivity({ item }: { item: ActivityItem }) {
   const activity = selectListedActivity(useRuntime().store.database, item);
   return (
     <ActionListItem isFirst={item.isFirst} isLast={item.isLast}>
-      {activity && <ActivityRow activity={activity} hours={item.hours} />}
+      {activity && <ActivityRow activity={activity} hours={item.hours} omitsYear />}
     </ActionListItem>
   );
 }

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import type { CalendarDate } from '@/shared/lib/calendarDate';
 import { useToday } from '@/shared/runtime/useToday';
 import { Button } from '@/shared/ui/Button';
-import { Columns } from '@/shared/ui/Columns';
 import { DateField } from '@/shared/ui/fields/DateField';
 import { ActionList } from '@/shared/ui/lists/ActionList';
 import { ListRow } from '@/shared/ui/lists/ListRow';
@@ -44,23 +43,22 @@ export function DateFilterSheet({ isVisible, onClose, onSelect }: DateFilterShee
         ))}
       </ActionList>
       <Section title="Date range">
-        <Columns>
-          <DateField
-            label="From"
-            placeholder="Any date"
-            value={startDate ?? null}
-            onChange={setStartDate}
-            onClear={() => setStartDate(undefined)}
-          />
-          <DateField
-            label="To"
-            placeholder="Any date"
-            value={endDate ?? null}
-            error={isReversed ? 'This is before the start date.' : undefined}
-            onChange={setEndDate}
-            onClear={() => setEndDate(undefined)}
-          />
-        </Columns>
+        <DateField
+          label="From"
+          placeholder="Any date"
+          value={startDate ?? null}
+          onChange={setStartDate}
+          onClear={() => setStartDate(undefined)}
+        />
+        <DateField
+          label="To"
+          placeholder="Any date"
+          value={endDate ?? null}
+          error={isReversed ? 'This is before the start date.' : undefined}
+          onChange={setEndDate}
+          onClear={() => setEndDate(undefined)}
+        />
+
         <Button
           label="Show this range"
           isDisabled={rangeFilter === null || isReversed}

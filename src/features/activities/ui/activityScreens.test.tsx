@@ -1,0 +1,62 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { selectActivities } from '@/entities/activity/lib/queries';
+import { addActivityWithCertificate } from '@dev/testing/addCertificate';
+import { floridaCredential } from '@dev/testing/factories';
+import { layOutLists, renderApp } from '@dev/testing/renderApp';
+import { addActivity, addCredential } from '@dev/testing/testRuntime';
+
+const pressButton = async (name: RegExp | string) =>
+  userEvent.press(await screen.findByRole('button', { name }));
+
+describe('activity screens', () => {
+  it('checks a license when the category matches, and saves the link', async () => {
+    const { runtime } = await renderApp({
+      initialUrl: '/activities/new?title=Nurse%20Practice%20Act&hours=2',
+      seedData: (runtime) => addCredential(runtime, floridaCredential),
+    });
+    expect(await screen.findByRole('checkbox', { name: /Florida RN/ })).not.toBeChecked();
+
+    await pressButton('Category, General');
+    await userEvent.press(screen.getByRole('radio', { name: 'Laws and rules' }));
+    expect(screen.getByText('0 → 2 h')).toBeOnTheScreen();
+    await pressButton('Save activity');
+
+    expect(await screen.findByText('May 1, 2025 – Apr 30, 2027')).toBeOnTheScreen();
+    expect(selectActivities(runtime.store.database)).toMatchObject([
+      { category: 'laws-rules', links: [{ hours: null }] },
+    ]);
+  });
+
+  it('warns about the title and date of an existing activity', async () => {
+    await renderApp({
+      initialUrl: '/activities/new',
+      seedData: (runtime) => addActivity(runtime, { title: 'Sepsis', completedOn: '2027-01-10' }),
+    });
+    await userEvent.paste(await screen.findByLabelText('Title'), ' sepsis');
+
+    expect(await screen.findByText('Possible duplicate')).toBeOnTheScreen();
+  });
+
+  it('enables a missing certificate once sync has delivered it', async () => {
+    let localPath = '';
+    const { runtime, services } = await renderApp({
+      initialUrl: '/activities',
+      seedData: async (runtime) => {
+        ({ localPath } = (await addActivityWithCertificate(runtime, 'original')).certificate);
+        await runtime.services.fileStore.documents.deleteFile(localPath);
+      },
+    });
+    await layOutLists();
+    await pressButton(/Wound Care/);
+    expect(await screen.findByText(/isn’t on this phone yet/)).toBeOnTheScreen();
+
+    await services.fileStore.documents.writeFile(localPath, new TextEncoder().encode('original'));
+    act(() => runtime.store.write(() => undefined));
+
+    expect(
+      await screen.findByRole('button', { name: 'Share original', disabled: false }),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText(/isn’t on this phone yet/)).toBeNull();
+  });
+});
