@@ -100,7 +100,6 @@ const config: ExpoConfig = {
   plugins: [
     // Mods run in reverse order, so this one is first in order to see every other entitlement.
     './plugins/withoutPushEntitlement',
-    './plugins/withoutReplayedIntent',
     './plugins/withLatestIntent',
     ['./plugins/withAndroidBackupRules', { excludedDirectories: ['certificates'] }],
     ['./plugins/withAndroidShortcuts', { shortcuts: SHORTCUTS }],
