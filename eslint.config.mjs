@@ -58,6 +58,10 @@ export default defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { zones: layerZones }],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document'],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks toSorted.' },
+      ],
       'no-restricted-imports': [
         'error',
         {

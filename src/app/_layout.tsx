@@ -1,4 +1,10 @@
-import { type ErrorBoundaryProps, Stack } from 'expo-router';
+import {
+  DarkTheme,
+  DefaultTheme,
+  type ErrorBoundaryProps,
+  Stack,
+  ThemeProvider,
+} from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -23,21 +29,23 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
 
 export default function RootLayout() {
   const { theme } = useUnistyles();
+  const baseTheme = theme.isDark ? DarkTheme : DefaultTheme;
+  const navigationTheme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: theme.colors.background },
+  };
   useTodayRollover();
 
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-        <Stack
-          screenOptions={{
-            headerShown: false,
-            contentStyle: { backgroundColor: theme.colors.background },
-          }}
-        >
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
-        </Stack>
+        <ThemeProvider value={navigationTheme}>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+          </Stack>
+        </ThemeProvider>
         <ToastHost />
       </KeyboardProvider>
     </GestureHandlerRootView>

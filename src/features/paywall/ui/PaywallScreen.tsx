@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import type { OfferKind } from '@/shared/services/billing';
 import { Banner } from '@/shared/ui/Banner';
+import { BusyOverlay } from '@/shared/ui/BusyOverlay';
 import { Button } from '@/shared/ui/Button';
 import { navigateBack } from '@/shared/ui/screens/navigateBack';
 import { StackScreen } from '@/shared/ui/screens/StackScreen';
@@ -24,11 +25,14 @@ import { PlanOption } from './PlanOption';
 import { ProIntroduction } from './ProIntroduction';
 
 /** Returns to the draft that opened the Paywall once a purchase, a restore or an approval lands. */
-function useCloseOnPlanChange(ownedKind: null | OfferKind) {
+function useCloseOnPlanChange(ownedKind: null | OfferKind, isBusy: boolean) {
   const [initialKind] = useState(ownedKind);
   const isFocused = useIsFocused();
   const shouldClose =
-    isFocused && ownedKind !== null && (ownedKind !== initialKind || ownedKind === 'lifetime');
+    isFocused &&
+    !isBusy &&
+    ownedKind !== null &&
+    (ownedKind !== initialKind || ownedKind === 'lifetime');
   useEffect(() => {
     if (shouldClose) {
       navigateBack();
@@ -44,7 +48,7 @@ export function PaywallScreen() {
   const { isPending, startPurchase } = usePurchase();
   const [selectedKind, setSelectedKind] = useState<null | OfferKind>(null);
   const [isRestoring, setIsRestoring] = useState(false);
-  useCloseOnPlanChange(ownedKind);
+  useCloseOnPlanChange(ownedKind, isRestoring);
 
   const offers = storeOffers.filter((offer) => offer.kind !== ownedKind);
   const selectedOffer = offers.find((offer) => offer.kind === selectedKind) ?? offers[0];
@@ -59,23 +63,17 @@ export function PaywallScreen() {
     <StackScreen
       leading="close"
       trailing={
-        isRestoring ? (
-          <View style={styles.headerSpinner}>
-            <Spinner />
-          </View>
-        ) : (
-          <TextButton
-            label="Restore"
-            accessibilityLabel="Restore purchases"
-            onPress={restorePurchases}
-          />
-        )
+        <TextButton
+          label="Restore"
+          accessibilityLabel="Restore purchases"
+          onPress={restorePurchases}
+        />
       }
       footer={
         selectedOffer && (
           <Button
             label={getPurchaseLabel(selectedOffer)}
-            isDisabled={isPending || isRestoring}
+            isDisabled={isPending}
             onPress={() => startPurchase(selectedOffer.kind)}
           />
         )
@@ -128,12 +126,12 @@ export function PaywallScreen() {
           <LegalLinks />
         </>
       )}
+      <BusyOverlay isVisible={isRestoring} message="Restoring purchases" />
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  headerSpinner: { paddingHorizontal: theme.spacing.lg },
   loading: { paddingVertical: theme.spacing.xxl },
   plans: { gap: theme.spacing.sm },
 }));

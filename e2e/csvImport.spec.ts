@@ -1,0 +1,45 @@
+import { expect, openApp, pickFiles, test } from './support';
+
+async function chooseSpreadsheet(page, fileName, options = {}) {
+  await openApp(page, { route: '/csv-import', ...options });
+  await pickFiles(page, page.getByRole('button', { name: 'Choose a CSV file' }), [
+    `../spreadsheets/${fileName}`,
+  ]);
+}
+
+test('a spreadsheet is imported on the free tier', async ({ page }) => {
+  await chooseSpreadsheet(page, 'teacher-log.csv');
+
+  await page.getByRole('button', { name: 'Import 4 activities' }).click();
+
+  await expect(page.getByRole('button', { name: /Reading Fluency, Grades 3–5/ })).toBeVisible();
+});
+
+test('an ambiguous spreadsheet asks once and lists its bad row', async ({ page }) => {
+  await chooseSpreadsheet(page, 'ambiguous-dates.csv');
+
+  await page.getByRole('radio', { name: /The day comes first/ }).click();
+  await page.getByRole('radio', { name: /10 hours/ }).click();
+
+  await expect(page.getByText('Lakeside University · Apr 3, 2026')).toBeVisible();
+  await expect(page.getByText('Row 5')).toBeVisible();
+});
+
+test('a spreadsheet past the free limit survives the Paywall', async ({ page }) => {
+  const rows = Array.from({ length: 21 }, (_, index) => `Course ${index},2026-06-01,1`);
+  const file = {
+    name: 'log.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(['Title,Date,Hours', ...rows].join('\n')),
+  };
+  page.on('filechooser', (fileChooser) => fileChooser.setFiles(file));
+  await openApp(page, { route: '/csv-import' });
+  await page.getByRole('button', { name: 'Choose a CSV file' }).click();
+  const importButton = page.getByRole('button', { name: 'Import 21 activities' });
+
+  await importButton.click();
+  await page.getByRole('button', { name: 'Start free trial' }).click();
+  await importButton.click();
+
+  await expect(page.getByText('Imported 21 activities')).toBeVisible();
+});
