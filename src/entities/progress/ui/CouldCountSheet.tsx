@@ -5,6 +5,7 @@ import { getDistinctCategories } from '@/entities/category/lib/categoryOptions';
 import type { Credential } from '@/entities/credential/model';
 import { formatDate } from '@/shared/lib/formatDate';
 import { formatHours } from '@/shared/lib/hours';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { Button } from '@/shared/ui/Button';
 import { ActionList } from '@/shared/ui/lists/ActionList';
 import { CheckboxRow } from '@/shared/ui/lists/CheckboxRow';
@@ -13,7 +14,6 @@ import { playSaveHaptic } from '@/shared/ui/playSaveHaptic';
 import { Sheet } from '@/shared/ui/sheets/Sheet';
 import { Text } from '@/shared/ui/Text';
 import { writeWithUndo } from '@/shared/ui/toast/writeWithUndo';
-import { useRuntime } from '@/shared/runtime/RuntimeContext';
 
 import {
   applyLinkPlan,
@@ -70,11 +70,21 @@ export function CouldCountSheet({ candidates, credential, onClose }: CouldCountS
       title="Could count"
       onClose={onClose}
       footer={
-        <Button
-          label={selectedCandidates.length === 1 ? 'Count it' : 'Count them'}
-          isDisabled={selectedCandidates.length === 0}
-          onPress={() => linkCandidates([])}
-        />
+        <>
+          <Button
+            label={selectedCandidates.length === 1 ? 'Count it' : 'Count them'}
+            isDisabled={selectedCandidates.length === 0}
+            onPress={() => linkCandidates([])}
+          />
+          {categoryNames.length > 0 && (
+            <Button
+              variant="tonal"
+              size="small"
+              label={`Always count ${categoryNames.length === 1 ? 'this category' : 'these categories'}`}
+              onPress={() => linkCandidates(categoryAdditions)}
+            />
+          )}
+        </>
       }
     >
       <Text variant="callout" tone="secondary">
@@ -84,7 +94,8 @@ export function CouldCountSheet({ candidates, credential, onClose }: CouldCountS
         {candidates.length > 1 && (
           <CheckboxRow
             isEmphasized
-            title={`All ${describeCandidates(candidates)}`}
+            title="Select all"
+            subtitle={describeCandidates(candidates)}
             isChecked={selectedCandidates.length === candidates.length}
             onChange={(isChecked) =>
               setExcludedIds(new Set(isChecked ? [] : candidates.map(({ id }) => id)))
@@ -112,15 +123,9 @@ export function CouldCountSheet({ candidates, credential, onClose }: CouldCountS
         )}
       </ActionList>
       {categoryNames.length > 0 && (
-        <ActionList>
-          <ListRow
-            isEmphasized
-            icon="tag"
-            title={`Always count ${categoryNames.length === 1 ? 'this category' : 'these categories'}`}
-            subtitle={`Counts what you chose, and ${categoryNames.join(', ')} from now on.`}
-            onPress={() => linkCandidates(categoryAdditions)}
-          />
-        </ActionList>
+        <Text variant="caption" tone="secondary">
+          {`“Always count” also counts ${categoryNames.join(', ')} from now on.`}
+        </Text>
       )}
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 
 import { getProgress } from '@/entities/progress/lib/progress';
 import { useToday } from '@/shared/runtime/useToday';
@@ -13,8 +13,10 @@ import { DetailList } from './detail/DetailList';
 export function CredentialDetailScreen() {
   const today = useToday();
   const { cycleIndex, totals } = useRouteCredential();
+  const isFocused = useIsFocused();
   if (!totals) {
-    return <NotFoundScreen />;
+    // After Delete, the screen stays mounted for its exit transition.
+    return isFocused ? <NotFoundScreen /> : null;
   }
   const { cycles, id, name } = totals.credential;
   const progress = getProgress(totals, today, cycleIndex);

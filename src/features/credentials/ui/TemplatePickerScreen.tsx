@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { searchTemplates } from '@/entities/template/lib/searchTemplates';
 import type { Template } from '@/entities/template/model';
@@ -37,7 +39,11 @@ function getPickerItems(query: string): PickerItem[] {
 
 function PickerItemView({ item }: { item: PickerItem }) {
   if (item.type === 'header') {
-    return <SectionHeader title={item.title} />;
+    return (
+      <View style={styles.header}>
+        <SectionHeader title={item.title} />
+      </View>
+    );
   }
   const { cycleMonths, id, name, requiredHours } = item.template;
   const hoursText = requiredHours === 0 ? 'No hours required' : formatHours(requiredHours);
@@ -100,3 +106,5 @@ export function TemplatePickerScreen() {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({ header: { paddingTop: theme.spacing.sm } }));

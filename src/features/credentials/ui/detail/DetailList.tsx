@@ -108,7 +108,9 @@ export function DetailList({ progress }: { progress: Progress }) {
             {sections.counted.length === 0 && (
               <Card>
                 <Text variant="callout" tone="secondary">
-                  Nothing yet. CE dated within this cycle shows up here.
+                  {cycle.requiredHours === 0
+                    ? 'No hours are required, but you can keep its certificates here.'
+                    : 'Nothing yet. CE dated within this cycle shows up here.'}
                 </Text>
               </Card>
             )}

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { Progress } from '@/entities/progress/model';
 import { CredentialRing } from '@/entities/progress/ui/CredentialRing';
 import { StatusBadges } from '@/entities/progress/ui/StatusBadges';
-import { getDateParts } from '@/shared/lib/calendarDate';
 import { formatMonthDay } from '@/shared/lib/formatDate';
 import { formatHours } from '@/shared/lib/hours';
 import { Text } from '@/shared/ui/Text';
@@ -23,7 +22,7 @@ export function ProgressSummary({ progress }: { progress: Progress }) {
   const { cycleEnd, requiredHours } = progress.cycle;
   const [figure, caption] =
     requiredHours === 0
-      ? [formatMonthDay(cycleEnd), `${getDateParts(cycleEnd).year} · no hours`]
+      ? [formatMonthDay(cycleEnd), 'no hours required']
       : [formatHours(progress.earnedHours), `of ${formatHours(requiredHours)} required`];
 
   return (
@@ -38,6 +37,11 @@ export function ProgressSummary({ progress }: { progress: Progress }) {
       <Text variant="caption" tone="secondary" align="center">
         {describeCycleDates(progress)}
       </Text>
+      {progress.status === 'complete' && (
+        <Text variant="caption" tone="secondary" align="center">
+          Your board may require more than hours.
+        </Text>
+      )}
     </View>
   );
 }

@@ -22,8 +22,8 @@ function describeVerification({ board, lastVerifiedAt, licenseNumber, verifyResu
   const date = formatDate(toCalendarDate(lastVerifiedAt));
   return verifyResult === 'problem'
     ? {
-        title: `Problem found ${date}`,
-        subtitle: 'Contact your board, then verify again',
+        title: 'Problem found',
+        subtitle: `Checked ${date}. Contact your board.`,
         leading: <Icon name="warning" size={26} tone="danger" />,
       }
     : {

@@ -1,5 +1,6 @@
 import type { CredentialDraft } from '@/entities/credential/model';
 import type { Template } from '@/entities/template/model';
+import { FormNote } from '@/features/activities/ui/form/FormNote';
 import { Banner } from '@/shared/ui/Banner';
 
 import { createCredentialSchema } from '../../lib/credentialSchema';
@@ -29,6 +30,9 @@ export function CredentialForm({
   return (
     <FormScreen {...screenProps} schema={createCredentialSchema(neighbors)}>
       <ControlledTextField name="name" label="Name" autoCapitalize="words" />
+      {neighbors.previousCycle && (
+        <FormNote text="The dates and hours below are those of the latest cycle." />
+      )}
       <CycleFields cycleMonths={cycleMonths} isStartExpectedInPast={!neighbors.previousCycle} />
       <ControlledTextField
         name="licenseNumber"

@@ -48,6 +48,7 @@ export function CycleFields({ cycleMonths = null, isStartExpectedInPast }: Cycle
         <ControlledDateField
           name="cycleStart"
           label="Cycle starts"
+          placeholder="Automatic"
           onChange={() => setIsStartUserSet(true)}
         />
         <ControlledHoursField name="requiredHours" label="Required hours" />
