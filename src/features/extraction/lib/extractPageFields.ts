@@ -1,12 +1,12 @@
 import type { StagedFields } from '@/entities/staged/lib/fields';
 import type { CalendarDate } from '@/shared/lib/calendarDate';
 
-import { analyzePage } from './fields/analyzePage';
+import { type AnalyzedPage, analyzePage } from './fields/analyzePage';
 import { extractCategory } from './fields/category';
 import { extractCompletedOn } from './fields/completedOn';
 import { isCourseList } from './fields/courseList';
 import { findCreditMentions } from './fields/creditMentions';
-import { findDocumentDoubts } from './fields/documentKind';
+import { findDocumentDoubts, isAppendix } from './fields/documentKind';
 import { extractHours } from './fields/hours';
 import { extractProvider, indexKnownProviders } from './fields/provider';
 import { findProviderMentions } from './fields/providerMentions';
@@ -21,7 +21,18 @@ export interface ExtractionContext {
   knownProviders: string[];
 }
 
-const SEVERAL_COURSES = 'Lists several courses';
+const createFieldsWithoutRecord = (
+  page: AnalyzedPage,
+  provider: StagedFields['provider'],
+  reason: string,
+): StagedFields => ({
+  title: createMissingField(reason),
+  provider,
+  hours: createMissingField(reason),
+  completedOn: createMissingField(reason),
+  category: extractCategory(page, undefined),
+  categorySplit: [],
+});
 
 /** Reads the five fields from the positioned lines of one page. */
 export function extractPageFields(
@@ -34,15 +45,11 @@ export function extractPageFields(
   const title = chooseTitle(page, providerMentions);
   const knownProviders = indexKnownProviders(context.knownProviders);
   const provider = extractProvider(page, providerMentions, title, knownProviders);
+  if (isAppendix(page)) {
+    return createFieldsWithoutRecord(page, provider, 'No certificate on this page');
+  }
   if (isCourseList(page)) {
-    return {
-      title: createMissingField(SEVERAL_COURSES),
-      provider,
-      hours: createMissingField(SEVERAL_COURSES),
-      completedOn: createMissingField(SEVERAL_COURSES),
-      category: extractCategory(page, undefined),
-      categorySplit: [],
-    };
+    return createFieldsWithoutRecord(page, provider, 'Lists several courses');
   }
   const hours = extractHours(page, findCreditMentions(page, title));
   return {

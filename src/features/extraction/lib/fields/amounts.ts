@@ -1,9 +1,11 @@
 import { maskSpans } from '../layout/maskSpans';
+import { findLineRight } from '../layout/neighbors';
 import {
   getLineAt,
   getMatchSpan,
   getTextAfter,
   getTextBefore,
+  type Line,
   type Page,
   type Span,
 } from '../layout/page';
@@ -65,6 +67,12 @@ const getLead = (page: Page, offset: number, text: string) =>
 
 const getLastWords = (text: string, wordCount: number) =>
   text.split(' ').slice(-wordCount).join(' ');
+
+/** A number written on a blank stands apart from the sentence that continues to its right. */
+function getRestOfSentence(page: Page, line: Line): string {
+  const text = findLineRight(page, line)?.text ?? '';
+  return /^[a-z]/.test(text) && !text.includes(':') ? ` ${text}` : '';
+}
 
 function findDurations(page: Page, text: string): Amount[] {
   return [...text.matchAll(DURATION)].map((match) => {
@@ -136,7 +144,7 @@ export function findAmounts(page: Page, text: string): Amount[] {
     const isCell = span.start - line.start <= 1 && line.text.length < MAX_CELL_LENGTH;
     const caption = isCell ? findCaption(line) : NO_CAPTION;
     const lead = caption.text === '' ? getLead(page, span.start, text) : `${caption.text}:`;
-    const textAfter = getTextAfter(page, span.end, text);
+    const textAfter = getTextAfter(page, span.end, text) || getRestOfSentence(page, line);
     const reading = readUnitAfter(textAfter) ?? readUnitBefore(match[0], lead, textAfter, caption);
     if (!reading || INDEX_WORD.test(lead)) {
       return [];

@@ -65,7 +65,7 @@ const ROLE_EVIDENCE: Record<Exclude<DateRole, 'unrelated'>, Evidence> = {
   event: { score: 0.94 },
   generic: { score: 0.89 },
   unlabeled: { score: 0.87 },
-  issue: { score: 0.86 },
+  issue: { score: 0.85 },
   start: { score: 0.5, reason: 'This may be the start date' },
   window: { score: 0.4, reason: ACTIVITY_WINDOW },
 };

@@ -3,7 +3,7 @@ import { type Evidence, includeIf } from '../scoring';
 import { compileTerms } from '../vocabulary/terms';
 
 const COMPLETION_CUE = compileTerms`
-  certif(?:icate|ies|y), complet(?:ed|ion|ing), attend(?:ed|ee|ance|ing), participa(?:nt|ted|tion|ting), finished, awarded, earned, passed,
+  certif(?:icate|ies|y), complet(?:ed|ion|ing), attend(?:ed|ee|ance|ing), participa(?:nt|ted|tion|ting), finished, (?:took|taken) part, acknowledges, attested, awarded, earned, passed,
   (?:statement|record|documentation|verification) of`;
 const OTHER_DOCUMENT_CUE = compileTerms`
   (?:registration|order|enroll?ment|booking) (?:confirm(?:ation|ed)|receipt), (?:you are|you[’']re|is) (?:now )?(?:registered|enrolled) (?:for|in),
@@ -23,3 +23,10 @@ export const findDocumentDoubts = ({ text }: Page): Evidence[] => [
   ...includeIf(!COMPLETION_CUE.test(text) || OTHER_DOCUMENT_CUE.test(text), DOUBTS.otherDocument),
   ...includeIf(INCOMPLETE_CUE.test(text), DOUBTS.incomplete),
 ];
+
+const APPENDIX_HEADING = compileTerms`
+  ^(?:course |program |conference |learning )?(?:agenda|schedule|outline|objectives|outcomes)$`;
+
+/** An agenda lists sessions, minutes and dates, none of which is the record's. */
+export const isAppendix = ({ pageIndex, lines, text }: Page) =>
+  pageIndex > 0 && APPENDIX_HEADING.test(lines[0]?.text ?? '') && !/certif/i.test(text);

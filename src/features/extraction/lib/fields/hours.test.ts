@@ -61,6 +61,7 @@ describe('hours that pass', () => {
     ['attended 4.5 of the 6 contact hours', 4.5],
     ['Lecture hours: 4\nLab hours: 4\nTotal hours: 8', 8],
     ['Minutes attended: 104\nCPE earned: 2', 2],
+    ['has completed\tthree (3)\tclassroom hours', 3],
     ['Hours: 0.25', 0.25],
     ['Hours: 100', 100],
   ])('reads %j as %d', (text, value) => {

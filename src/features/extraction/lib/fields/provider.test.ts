@@ -53,6 +53,7 @@ describe('a provider that passes', () => {
     ['# Alder Vale Institute\n+# Public Finance Spring Forum', ''],
     ['From: Alder Vale Institute <ce@alder.example>', ''],
     ['', 'Alder Vale Institute\nFlorida Provider #50-4471'],
+    ['# Alder Vale Institute', 'Provider name: Shay Donnelly\nLevel: AEMT'],
     ['ALDER VALE INSTITUTE', 'Alder Vale Institute is approved by the board.'],
   ])('reads the header %j and the footer %j', (header, footer) => {
     expect(extractProvider(header, footer)).toEqual({

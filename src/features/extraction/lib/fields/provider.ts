@@ -1,7 +1,7 @@
 import type { StagedField } from '@/entities/staged/lib/fields';
 
 import { findLineBelow } from '../layout/neighbors';
-import { getBlockAt, getLineAt, getSpanConfidence, hasOverlap, type Span } from '../layout/page';
+import { getBlockAt, getSpanConfidence, hasOverlap, type Span } from '../layout/page';
 import {
   type Candidate,
   chooseCandidate,
@@ -14,6 +14,7 @@ import {
   isOrganizationName,
   WELL_KNOWN_PROVIDERS,
 } from '../vocabulary/organizations';
+import { hasPersonNameShape } from '../vocabulary/people';
 import { compileTerms } from '../vocabulary/terms';
 import type { AnalyzedPage } from './analyzePage';
 import { getNameKey, isSimilarName } from './names';
@@ -29,6 +30,7 @@ const EVIDENCE = {
   knownName: { score: 0.9 },
   letterhead: { score: 0.89 },
   footer: { score: 0.85 },
+  labeledName: { score: 0.87 },
   repeatedLogo: { score: 0.87 },
   wordmark: { score: 0.85 },
   copyright: { score: 0.8, reason: UNCONFIRMED },
@@ -47,6 +49,8 @@ const FOOTER_TOP = 0.7;
 const MAX_CANDIDATE_COUNT = 24;
 const CERTIFYING_LINE = compileTerms`^(?:hereby |proudly )?(?:certifies|verifies|confirms|recognizes|awards|presents)`;
 const PROVIDER_NUMBER = /\b(?:provider|sponsor) (?:#|no\b|number|id\b)/i;
+/** Emergency services and life-support cards call the holder a provider. */
+const CLINICIAN_AS_PROVIDER = compileTerms`ems, a?emt, paramedic, bls, acls, pals, npi`;
 const SPEAKER_LABEL = /\b(?:presented|conducted|delivered|given) by$|^from$/i;
 
 /** Also introduces a venue or a commercial supporter, so a letterhead competes with it. */
@@ -55,8 +59,11 @@ const HOST_LABEL = /\b(?:from|host|hosted|presented|sponsored|delivered)\b/i;
 /** Maps each `getNameKey` to the spelling to file. */
 export type KnownProviders = ReadonlyMap<string, string>;
 
+const indexNames = (names: string[]) => names.map((name) => [getNameKey(name), name] as const);
+const WELL_KNOWN_ENTRIES = indexNames(WELL_KNOWN_PROVIDERS);
+
 export const indexKnownProviders = (confirmedNames: string[]): KnownProviders =>
-  new Map([...WELL_KNOWN_PROVIDERS, ...confirmedNames].map((name) => [getNameKey(name), name]));
+  new Map([...WELL_KNOWN_ENTRIES, ...indexNames(confirmedNames)]);
 
 const WEB_DOMAIN = /[\w-]{4,40}(?=\.(?:com|org|net|edu|io|example)\b)/g;
 
@@ -86,21 +93,34 @@ function getStandaloneEvidence(
   }
   const domains = page.text.match(WEB_DOMAIN) ?? [];
   const isInDomain = domains.some((domain) => getNameKey(domain) === getNameKey(name));
-  const isWordmark = /^[A-Za-z]{7,}$/.test(name) && firstLine.fontSize > page.bodyFontSize;
+  // OCR reads the emblem beside a wordmark as one more letter, so only a text layer counts.
+  const isWordmark =
+    !firstLine.isOcr && /^[A-Za-z]{7,}$/.test(name) && firstLine.fontSize > page.bodyFontSize;
   return isInDomain ? EVIDENCE.repeatedLogo : isWordmark ? EVIDENCE.wordmark : EVIDENCE.logo;
+}
+
+function getLabelEvidence(page: AnalyzedPage, mention: ProviderMention, isOrganization: boolean) {
+  const { label = '', position } =
+    page.labeledValues.find(({ start }) => start === mention.start) ?? {};
+  if (isOrganization) {
+    return HOST_LABEL.test(label) ? EVIDENCE.providedBy : EVIDENCE.label;
+  }
+  const isPersonName = hasPersonNameShape(mention.name);
+  if (
+    position === 'above' ||
+    SPEAKER_LABEL.test(label) ||
+    (isPersonName && CLINICIAN_AS_PROVIDER.test(page.text))
+  ) {
+    return EVIDENCE.possiblePerson;
+  }
+  return EVIDENCE.labeledName;
 }
 
 function getRoleEvidence(page: AnalyzedPage, mention: ProviderMention, isKnown: boolean) {
   const isOrganization = isKnown || isOrganizationName(mention.name);
   switch (mention.role) {
-    case 'labeled': {
-      const value = page.labeledValues.find(({ start }) => start === mention.start);
-      const mayBePerson = value?.position === 'above' || SPEAKER_LABEL.test(value?.label ?? '');
-      if (mayBePerson && !isOrganization) {
-        return EVIDENCE.possiblePerson;
-      }
-      return HOST_LABEL.test(value?.label ?? '') ? EVIDENCE.providedBy : EVIDENCE.label;
-    }
+    case 'labeled':
+      return getLabelEvidence(page, mention, isOrganization);
     case 'accredited':
       return EVIDENCE.accreditationStatement;
     case 'certifier':
@@ -143,7 +163,7 @@ export function extractProvider(
       const evidence = getRoleEvidence(page, mention, knownProviders.has(getNameKey(name)));
       return evidence ? { value: name, start, end, evidence: [evidence] } : [];
     })
-    .sort((first, second) => getLineAt(page, first.start).top - getLineAt(page, second.start).top);
+    .sort((first, second) => first.start - second.start);
   const best = chooseCandidate(candidates, SEVERAL_ORGANIZATIONS, isSimilarName);
   if (!best) {
     return createMissingField('No provider found');

@@ -40,7 +40,7 @@ const ACCREDITED_PREDICATE = compileGlobal(
 const CERTIFYING_PREDICATE = compileGlobal(
   String.raw`\b(?:hereby |proudly )?${joinTerms`
     certifies, verifies, confirms, attests, recognizes, awards, presents, grants, acknowledges,
-    congratulates, is pleased to`}\b`,
+    congratulates, thanks, is pleased to`}\b`,
 );
 const AGENT_PHRASE = compileGlobal(
   String.raw`\b${joinTerms`

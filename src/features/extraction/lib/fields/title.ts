@@ -10,7 +10,7 @@ import {
 } from '../scoring';
 import { isHeading } from '../vocabulary/headings';
 import { SUBJECT_LABEL, TITLE_LABEL } from '../vocabulary/labels';
-import { isOrganizationName } from '../vocabulary/organizations';
+import { isOrganizationName, ORGANIZATION_WORD } from '../vocabulary/organizations';
 import { hasPersonNameShape } from '../vocabulary/people';
 import { findPrintedTopics } from '../vocabulary/topics';
 import type { AnalyzedPage } from './analyzePage';
@@ -32,6 +32,10 @@ const SEVERAL_TITLES: Evidence = { score: 0.6, reason: 'Shows more than one titl
 const MIN_ONE_WORD_LENGTH = 9;
 const DOMINANT_FONT_RATIO = 1.3;
 const SIGNATURE_AREA_TOP = 0.75;
+const LOGO_OR_GREETING = /^\S+$|[.!]$/;
+/** An identifier, an amount or a second label that was not trimmed from the title. */
+const OTHER_FIELD_TEXT =
+  /\d{5}|\d-\d{3}(?!\d\b)|\d\.\d+ |[|@]|:.*:|\b(?:instructor|presenter|speaker|date)s?:/i;
 const PLAIN_TITLE = /^(?:[^\s\d]+ ){2,14}[^\s\d]+$/;
 /** Signatures and seals are large, and OCR reads them with less confidence than this. */
 const MIN_DISPLAY_CONFIDENCE = 0.65;
@@ -93,7 +97,7 @@ function proposeDisplayTitle(page: AnalyzedPage, providerSpans: Span[]): Candida
     .filter((block) => isUnexplained(page, block, providerSpans))
     .sort((first, other) => other.fontSize - first.fontSize);
   const names = page.holderLine ? [] : blocks.filter(({ text }) => hasPersonNameShape(text));
-  const titles = blocks.filter((block) => block !== names[0]);
+  const titles = blocks.filter((block) => block !== names[0] && !LOGO_OR_GREETING.test(block.text));
   const [largest, second] = titles.filter(
     (block) => block.fontSize > DISPLAY_FONT_RATIO * page.bodyFontSize,
   );
@@ -103,13 +107,25 @@ function proposeDisplayTitle(page: AnalyzedPage, providerSpans: Span[]): Candida
   }
   const isDominant =
     !names.includes(largest) &&
-    largest.text.includes(' ') &&
+    isTitleCase(largest.text) &&
     (!second || largest.fontSize > DOMINANT_FONT_RATIO * second.fontSize);
   return createTitleCandidate(
     page,
     largest,
     isDominant ? TITLE_EVIDENCE.onlyDisplayText : TITLE_EVIDENCE.displayText,
   );
+}
+
+function findWordingDoubts(page: AnalyzedPage, { value, evidence }: Candidate<string>): Evidence[] {
+  const isOneShortWord = !value.includes(' ') && value.length < MIN_ONE_WORD_LENGTH;
+  const isLabeled =
+    evidence.includes(TITLE_EVIDENCE.titleLabel) || evidence.includes(TITLE_EVIDENCE.activityLabel);
+  const mayBeHolder =
+    !isLabeled && !page.holderLine && /^\S+ \S+$/.test(value) && hasPersonNameShape(value);
+  return [
+    ...includeIf(isOneShortWord || mayBeHolder, TITLE_EVIDENCE.plainText),
+    ...includeIf(OTHER_FIELD_TEXT.test(value), TITLE_EVIDENCE.unclearEnd),
+  ];
 }
 
 const isSameTitle = (first: string, second: string) => getNameKey(first) === getNameKey(second);
@@ -126,7 +142,9 @@ export function chooseTitle(
     ...statedProviders,
     ...providerMentions.filter(
       ({ role, name }) =>
-        role === 'standalone' && (isOrganizationName(name) || statedKeys.has(getNameKey(name))),
+        role === 'standalone' &&
+        (statedKeys.has(getNameKey(name)) ||
+          (statedKeys.size > 0 ? ORGANIZATION_WORD.test(name) : isOrganizationName(name))),
     ),
   ];
   const candidates = [
@@ -144,7 +162,6 @@ export function chooseTitle(
   if (!best) {
     return undefined;
   }
-  const isOneShortWord = !best.value.includes(' ') && best.value.length < MIN_ONE_WORD_LENGTH;
-  const evidence = [...best.evidence, ...includeIf(isOneShortWord, TITLE_EVIDENCE.plainText)];
+  const evidence = [...best.evidence, ...findWordingDoubts(page, best)];
   return checkContinuation(page, { ...best, evidence }, organizations);
 }

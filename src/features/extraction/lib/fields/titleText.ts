@@ -19,7 +19,7 @@ const TITLE_END = new RegExp(
     ,? (?:(?:held|completed|presented|given|offered) )?(?:(?:on|from) (?:the |this )?)?${DATE_START},
     ,? ${PROVIDING_VERB} (?:by|through)\b, ,? and (?:is|has|was|earned)\b,
     ,? (?:[-–—] |\(|for )?[\d.]+ (?:[a-z]+ ){0,2}(?:hours?|hrs?|credits?|ceus?)(?:\)|\.?$),
-    \s\((?:${ACTIVITY_NOUN} )?(?:#|no\b|id\b|code\b|[a-z]{1,6}-?\d{3}),
+    \s\((?:${ACTIVITY_NOUN} )?(?:#|no\b|id\b|code\b|[a-z]{1,6}-?\d{3}|[\w-]{0,8}\d{5}|\d+-\d{3}|approval|provider),
     \s\((?:live|online|recorded|on[ -]demand|self-study|home study|webinar|enduring|virtual|in[ -]person)\b`,
   'i',
 );

@@ -42,7 +42,8 @@ function startsColumn(fragment: Fragment, group: Fragment[]): boolean {
   const gap = fragment.left - previous.right;
   const fontSize = Math.min(fragment.fontSize, previous.fontSize);
   const maximumGap = isLetterSpaced(previous.text) ? LETTER_SPACED_COLUMN_GAP : COLUMN_GAP;
-  return gap > maximumGap * fontSize || gap < -2 * fontSize;
+  const isAlignedColon = fragment.text.trimStart().startsWith(':');
+  return (gap > maximumGap * fontSize && !isAlignedColon) || gap < -2 * fontSize;
 }
 
 function joinFragments(fragments: Fragment[]): Fragment {

@@ -1,7 +1,7 @@
 import { compileTerms, createWordSet, hasOnlyWords } from './terms';
 
 export const HEADING_WORDS = createWordSet(`
-  accomplishment awarded certifies completed diploma original duplicate verified accredited achievement acknowledgment activity ama and approved attendance attendee attestation award
+  accomplishment complete receipt awarded certifies completed diploma original duplicate verified accredited achievement acknowledgment activity ama and approved attendance attendee attestation award
   card category ce certificate certification certified ceu claim cle cme cne completion confirmation congratulations
   contact continuing copy course cpd cpe credit credits dental development documentation education educational ems
   excellence for form hour hours in interprofessional learner learning legal letter mandatory mcle medical minimum multi
@@ -11,7 +11,7 @@ export const HEADING_WORDS = createWordSet(`
 
 const HEADING_PHRASE = compileTerms`
   ^(?:\S+ ){0,3}(?:certificate|statement|record|verification|confirmation|proof|documentation|letter) of (?:\S+ ){0,3}(?:completion|attendance|participation|credits?|achievement|education|training|learning|hours),
-  ^certificate of \S+$, ^(?:\S+ ){0,4}(?:certificate|transcript)$, ^(?:minimum |mandatory )?continuing (?:\S+ )?education [-–—]`;
+  ^certificate of \S+$, ^(?:\S+ ){0,10}(?:certificate|transcript)$, ^(?:minimum |mandatory )?continuing (?:\S+ )?education [-–—]`;
 
 /** Whether `text` names the kind of document, such as "Certificate of Completion". */
 export const isHeading = (text: string) =>

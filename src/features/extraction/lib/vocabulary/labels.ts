@@ -61,9 +61,11 @@ export const LABEL_WORDS = createWordSet(`
 
 const MAX_LABEL_LENGTH = 48;
 
-/** Removes a list marker, the trailing colon and a parenthetical such as "(s)" or "(MM/DD/YYYY)". */
+/** Removes a list marker or an acronym, the trailing colon and a parenthetical such as "(s)" or "(MM/DD/YYYY)". */
 export const trimLabel = (text: string) =>
-  text.replace(/^[A-Z\d][.)] | ?\([^()]{0,30}\)| ?[:.]$/g, '').trim();
+  text
+    .replace(/^[A-Z\d][.)] |^[A-Z]{3,5} (?=[A-Z][a-z]+ \w+:$)| ?\([^()]{0,30}\)| ?[:.]$/g, '')
+    .trim();
 
 const LABEL_ENDING =
   /^(?:[a-z]+ ){0,3}(?:address|by|code|date|from|id|name|no|number|on|score|to)$/i;

@@ -18,7 +18,7 @@ export const ORGANIZATION_SUFFIX = new RegExp(
     press, media, communications, exchange, hub, works, workshops, webinars, courses, programs?, project,
     agency, division, department, office, board, bar, advisors, educators, international, global,
     direct, connect, campus, library, trust, union, fund, co, partnership, initiative, rescue, ems,
-    development, studies, conferences, sciences, section, review, roundtable, circle`}\.?$|\w\.(?:com|org|net|edu)$`,
+    development, studies, conferences, sciences, section, compliance, roundtable, circle`}\.?$|\w\.(?:com|org|net|edu)$`,
   'i',
 );
 
@@ -38,7 +38,7 @@ export const EMPLOYER_OR_VENUE = compileTerms`
 /** A body that accredits providers or licenses the holder. */
 export const ACCREDITOR = compileTerms`
   accredit(?:ation|ors|ing) (?:council|commission|board|for), commission on, credentialing,
-  joint accreditation, jointly accredited, accredited provider, approved provider, national registry,
+  joint accreditation, jointly accredited, (?:accredited|approved|authorized) (?:\S+ ){0,2}(?:provider|sponsor|partner), national registry,
   board (?:of|for) (?:[a-z]+ ){0,3}(?:nursing|pharmacy|accountancy|medicine|examiners|counselors|therapy|certification|education|sciences|psychology),
   (?:state|medical|nursing|licensing|cle) boards?, boards of, social work boards, supreme court,
   state of ${US_STATE}, accme, ancc, acpe, iacet, nasba, capce, aswb, nbcc, nremt, ce broker, cpe monitor`;
