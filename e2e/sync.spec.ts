@@ -1,0 +1,52 @@
+import type { Page } from '@playwright/test';
+
+import { expect, openApp, openTab, pickDate, reloadApp, setDevOption, test } from './support';
+
+const getButton = (page: Page, name: RegExp | string) => page.getByRole('button', { name });
+
+async function turnSyncOn(page: Page) {
+  await page.getByRole('switch', { name: 'Sync with iCloud' }).click();
+  await expect(getButton(page, /Sync status.*Up to date/)).toBeVisible();
+}
+
+test('acceptance 12: offline use', async ({ page }) => {
+  await openApp(page, { route: '/settings' });
+  await turnSyncOn(page);
+  await setDevOption(page, 'Network', 'Offline');
+
+  await reloadApp(page, '/activities/new');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Airway Basics');
+  await page.getByRole('textbox', { name: 'Provider' }).fill('Harbor Health');
+  await page.getByRole('textbox', { name: 'Hours' }).fill('2');
+  await pickDate(page, getButton(page, 'Completed on'), '2027-01-05');
+  await getButton(page, 'Save activity').click();
+  await expect(page.getByRole('heading', { name: 'Airway Basics' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Advanced Airway');
+  await getButton(page, 'Save changes').click();
+  await expect(page.getByRole('heading', { name: 'Advanced Airway' })).toBeVisible();
+
+  await getButton(page, 'Delete activity').click();
+  await openTab(page, 'Activities');
+  await expect(page.getByText('No CE yet')).toBeVisible();
+  await openTab(page, 'Dashboard');
+  await expect(getButton(page, 'Sync pending')).toBeVisible();
+
+  await setDevOption(page, 'Network', 'Online');
+  await expect(getButton(page, /^Up to date · \d+:\d\d/)).toBeVisible();
+});
+
+test('a refusal shows its cause, and Retry recovers', async ({ page }) => {
+  await openApp(page, { route: '/settings', scenario: 'sample' });
+  await setDevOption(page, 'Sync storage', 'Refusing');
+  await page.getByRole('switch', { name: 'Sync with iCloud' }).click();
+  await openTab(page, 'Dashboard');
+
+  await page.getByRole('button', { name: 'Sync error', exact: true }).click();
+  await expect(page.getByText(/iCloud didn’t accept the sync/).last()).toBeVisible();
+  await setDevOption(page, 'Sync storage', 'Available');
+  await getButton(page, 'Retry').click();
+
+  await expect(page.getByRole('heading', { name: 'Up to date' })).toBeVisible();
+});
