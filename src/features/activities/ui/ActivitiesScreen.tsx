@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 
 import { FloatingButton } from '@/shared/ui/FloatingButton';
+import { IconButton } from '@/shared/ui/IconButton';
 import { TabScreen } from '@/shared/ui/screens/TabScreen';
 import { StateView } from '@/shared/ui/StateView';
 import { TextButton } from '@/shared/ui/TextButton';
+import { useIsLargeText } from '@/shared/ui/useIsLargeText';
 
 import { createListItems } from '../lib/listItems';
 import { NO_CREDENTIAL, searchActivities } from '../lib/searchActivities';
@@ -20,6 +22,7 @@ function openExport(credentialId: string | undefined): void {
 }
 
 export function ActivitiesScreen() {
+  const isLargeText = useIsLargeText();
   const filters = useActivityFilters();
   const { category, dates, query } = filters;
   const credentialId = filters.credential?.value;
@@ -48,7 +51,17 @@ export function ActivitiesScreen() {
   return (
     <TabScreen
       title="Activities"
-      trailing={<TextButton label="Export" onPress={() => openExport(credentialId)} />}
+      trailing={
+        isLargeText ? (
+          <IconButton
+            icon="share"
+            accessibilityLabel="Export"
+            onPress={() => openExport(credentialId)}
+          />
+        ) : (
+          <TextButton label="Export" onPress={() => openExport(credentialId)} />
+        )
+      }
       toolbar={<FilterBar filters={filters} />}
       floatingButton={<FloatingButton icon="scan" label="Add CE" onPress={openCapture} />}
       isScrollable={isEmpty}

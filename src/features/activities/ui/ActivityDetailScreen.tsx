@@ -5,8 +5,8 @@ import type { LinkedActivity } from '@/entities/activity/model';
 import { deleteActivity, restoreActivity } from '@/entities/activity/service';
 import { reportSaveError } from '@/features/paywall/lib/openPaywall';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
+import { IconButton } from '@/shared/ui/IconButton';
 import { navigateBack } from '@/shared/ui/screens/navigateBack';
 import { NotFoundScreen } from '@/shared/ui/screens/NotFoundScreen';
 import { StackScreen } from '@/shared/ui/screens/StackScreen';
@@ -46,12 +46,23 @@ export function ActivityDetailScreen() {
     <StackScreen
       title="Activity"
       trailing={
-        <TextButton
-          label="Edit"
-          onPress={() =>
-            router.navigate({ pathname: '/activities/[id]/edit', params: { id: activity.id } })
-          }
-        />
+        <>
+          {/* At the bottom, the second tap of a double tap on the form's Save would press it. */}
+          <IconButton
+            icon="trash"
+            iconSize={22}
+            tone="danger"
+            accessibilityLabel="Delete activity"
+            isDisabled={deletedActivity !== null}
+            onPress={deleteWithUndo}
+          />
+          <TextButton
+            label="Edit"
+            onPress={() =>
+              router.navigate({ pathname: '/activities/[id]/edit', params: { id: activity.id } })
+            }
+          />
+        </>
       }
     >
       <ActivitySummary activity={activity} />
@@ -64,13 +75,6 @@ export function ActivityDetailScreen() {
           </Card>
         </Section>
       ) : null}
-      <Button
-        label="Delete activity"
-        icon="trash"
-        variant="plainDanger"
-        isDisabled={deletedActivity !== null}
-        onPress={deleteWithUndo}
-      />
     </StackScreen>
   );
 }

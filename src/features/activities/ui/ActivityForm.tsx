@@ -8,7 +8,7 @@ import type { ActivityDraft } from '@/entities/activity/model';
 import { GENERAL_CATEGORY } from '@/entities/category/model';
 import type { StagedFields } from '@/entities/staged/lib/fields';
 import { reportSaveError } from '@/features/paywall/lib/openPaywall';
-import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
+import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { Button } from '@/shared/ui/Button';
 import { playSaveHaptic } from '@/shared/ui/playSaveHaptic';
 import type { StackHeaderProps } from '@/shared/ui/screens/StackHeader';
@@ -85,8 +85,10 @@ export function ActivityForm({
   const { allowLeaving } = useUnsavedChangesGuard(isDirty || hasUnsavedAttachment);
   // Stays true after a save, because the screen accepts presses during its exit transition.
   const [isSaveStarted, setIsSaveStarted] = useState(false);
+  const { store } = useRuntime();
+  const [usedCategories] = useState(() => selectUsedCategories(store.database));
   const categorySources = {
-    usedCategories: useRecordQuery(selectUsedCategories),
+    usedCategories,
     suggestedCategories: [
       GENERAL_CATEGORY,
       ...linkOptions.flatMap(({ credential }) =>

@@ -1,9 +1,10 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { openActivity } from '@/entities/activity/lib/openActivity';
 import { selectActivities } from '@/entities/activity/lib/queries';
 import { addActivityWithCertificate } from '@dev/testing/addCertificate';
 import { floridaCredential } from '@dev/testing/factories';
-import { layOutLists, renderApp } from '@dev/testing/renderApp';
+import { renderApp } from '@dev/testing/renderApp';
 import { addActivity, addCredential } from '@dev/testing/testRuntime';
 
 const pressButton = async (name: RegExp | string) =>
@@ -39,16 +40,13 @@ describe('activity screens', () => {
   });
 
   it('enables a missing certificate once sync has delivered it', async () => {
-    let localPath = '';
-    const { runtime, services } = await renderApp({
-      initialUrl: '/activities',
-      seedData: async (runtime) => {
-        ({ localPath } = (await addActivityWithCertificate(runtime, 'original')).certificate);
-        await runtime.services.fileStore.documents.deleteFile(localPath);
-      },
-    });
-    await layOutLists();
-    await pressButton(/Wound Care/);
+    const { runtime, services } = await renderApp({ initialUrl: '/activities' });
+    const { activityId, certificate } = await act(() =>
+      addActivityWithCertificate(runtime, 'original'),
+    );
+    const { localPath } = certificate;
+    await services.fileStore.documents.deleteFile(localPath);
+    act(() => openActivity(activityId));
     expect(await screen.findByText(/isn’t on this phone yet/)).toBeOnTheScreen();
 
     await services.fileStore.documents.writeFile(localPath, new TextEncoder().encode('original'));

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 
 import { matchCredential } from '@/entities/activity/lib/matching';
 import type { LinkedActivity } from '@/entities/activity/model';
-import { saveLink } from '@/entities/activity/service';
+import { deleteLink, saveLink } from '@/entities/activity/service';
 import { selectCredentials } from '@/entities/credential/lib/queries';
 import type { Credential } from '@/entities/credential/model';
 import { reportSaveError } from '@/features/paywall/lib/openPaywall';
@@ -12,15 +11,14 @@ import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
-import { ActionList } from '@/shared/ui/lists/ActionList';
 import { ListRow } from '@/shared/ui/lists/ListRow';
 import { playSaveHaptic } from '@/shared/ui/playSaveHaptic';
 import { Section } from '@/shared/ui/Section';
 import { Text } from '@/shared/ui/Text';
+import { showToast } from '@/shared/ui/toast/toastStore';
 
 import { describeLink, getLinkableCredentials } from '../../lib/describeLink';
-
-const COLLAPSED_ROW_COUNT = 4;
+import { CollapsedList } from './CollapsedList';
 
 export function LinkSections({ activity }: { activity: LinkedActivity }) {
   const credentials = useRecordQuery(selectCredentials);
@@ -32,7 +30,7 @@ export function LinkSections({ activity }: { activity: LinkedActivity }) {
         {activity.links.length === 0 ? (
           <Banner message="This activity is saved, but it doesn’t count toward a license yet." />
         ) : (
-          <ActionList>
+          <CollapsedList>
             {credentials.flatMap((credential) =>
               activity.links
                 .filter((link) => link.credentialId === credential.id)
@@ -45,7 +43,7 @@ export function LinkSections({ activity }: { activity: LinkedActivity }) {
                   />
                 )),
             )}
-          </ActionList>
+          </CollapsedList>
         )}
       </Section>
       {linkableCredentials.length > 0 && (
@@ -85,15 +83,21 @@ function LinkableSection({
   credentials: Credential[];
 }) {
   const { store } = useRuntime();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleCredentials = isExpanded ? credentials : credentials.slice(0, COLLAPSED_ROW_COUNT);
 
-  const linkCredential = (credentialId: string) => {
+  const linkCredential = ({ id: credentialId, name }: Credential) => {
     try {
       store.write((transaction) =>
         saveLink(transaction, { activityId: activity.id, credentialId, hours: null }),
       );
       playSaveHaptic();
+      showToast({
+        message: `Counts toward ${name}`,
+        action: {
+          label: 'Undo',
+          onPress: () =>
+            store.write((transaction) => deleteLink(transaction, activity.id, credentialId)),
+        },
+      });
     } catch (error) {
       reportSaveError(error);
     }
@@ -101,8 +105,8 @@ function LinkableSection({
 
   return (
     <Section title="Could count toward">
-      <ActionList>
-        {visibleCredentials.map((credential) => (
+      <CollapsedList>
+        {credentials.map((credential) => (
           <ListRow
             key={credential.id}
             title={credential.name}
@@ -117,19 +121,12 @@ function LinkableSection({
                 accessibilityLabel={`Count it toward ${credential.name}`}
                 variant="tonal"
                 size="small"
-                onPress={() => linkCredential(credential.id)}
+                onPress={() => linkCredential(credential)}
               />
             }
           />
         ))}
-        {visibleCredentials.length < credentials.length && (
-          <ListRow
-            title={`Show all ${credentials.length}`}
-            accessory="chevronDown"
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
-      </ActionList>
+      </CollapsedList>
     </Section>
   );
 }
