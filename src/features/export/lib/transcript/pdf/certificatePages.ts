@@ -78,14 +78,12 @@ async function renderPdfPages(context: PageContext, uri: string): Promise<PDFPag
 }
 
 async function createPdfPages(context: PageContext, uri: string, expectedPageCount: number) {
-  const { fileStore } = context.services;
-  if ((await fileStore.getByteCount(uri)) > expectedPageCount * MAX_COPIED_BYTES_PER_PAGE) {
+  const bytes = await context.services.fileStore.readBytes(uri);
+  if (bytes.length > expectedPageCount * MAX_COPIED_BYTES_PER_PAGE) {
     return renderPdfPages(context, uri);
   }
   // The system's renderer reads what pdf-lib rejects, such as a file with an owner password.
-  const pages = await copyPdfPages(context.target, await fileStore.readBytes(uri)).catch(
-    () => null,
-  );
+  const pages = await copyPdfPages(context.target, bytes).catch(() => null);
   return pages?.length === expectedPageCount ? pages : renderPdfPages(context, uri);
 }
 
