@@ -15,7 +15,7 @@ import { DocumentReaderError } from '@/shared/services/documentReader';
 import { getConfidentFields } from './autoFile';
 import { isCertificateInUse } from './duplicates';
 
-const MAX_ATTEMPT_COUNT = 2;
+export const MAX_ATTEMPT_COUNT = 2;
 
 const STORE_FAILURE_MESSAGE =
   'This file couldn’t be copied. Check that your phone has free storage and import it again.';

@@ -19,7 +19,7 @@ export type QueueEntry = { key: string } & (
   | (RowContent & { isFirst: boolean; isLast: boolean })
 );
 
-function createSection(header: QueueEntry, rows: RowContent[]): QueueEntry[] {
+function createSection(header: QueueEntry, rows: RowContent[], offers: QueueEntry[] = []): QueueEntry[] {
   const entries = rows.map((row, index) => ({
     ...row,
     // A row that changes section must remount, or it would keep its swiped position.
@@ -27,7 +27,7 @@ function createSection(header: QueueEntry, rows: RowContent[]): QueueEntry[] {
     isFirst: index === 0,
     isLast: index === rows.length - 1,
   }));
-  return entries.length === 0 ? [] : [header, ...entries];
+  return entries.length === 0 ? [] : [header, ...offers, ...entries];
 }
 
 const createHeader = (title: string): QueueEntry => ({ type: 'header', key: title, title });
@@ -38,7 +38,7 @@ function createOffers(filedItems: FiledItem[], credentials: Credential[]): Queue
   return credentials.flatMap((credential) => {
     const activityIds = filedItems
       .filter(({ activity }) => !activity.links.some((link) => link.credentialId === credential.id))
-      .filter(({ activity }) => matchCredential(activity, credential) === 'datesFit')
+      .filter(({ activity }) => matchCredential(activity, credential) !== 'none')
       .map(({ activity }) => activity.id);
     return activityIds.length === 0
       ? []
@@ -46,7 +46,7 @@ function createOffers(filedItems: FiledItem[], credentials: Credential[]): Queue
   });
 }
 
-function createFiledSection(filedItems: FiledItem[]): QueueEntry[] {
+function createFiledSection(filedItems: FiledItem[], credentials: Credential[]): QueueEntry[] {
   return createSection(
     {
       type: 'filedHeader',
@@ -57,6 +57,7 @@ function createFiledSection(filedItems: FiledItem[]): QueueEntry[] {
       unlinkedCount: filedItems.filter(({ activity }) => activity.links.length === 0).length,
     },
     filedItems.map((item) => ({ type: 'filed', item })),
+    createOffers(filedItems, credentials),
   );
 }
 
@@ -69,8 +70,7 @@ export function getQueueEntries(queue: ReviewQueue, credentials: Credential[]): 
       { type: 'heldHeader', key: 'held', heldCount: heldItems.length },
       createReviewRows(heldItems),
     ),
-    ...createFiledSection(filedItems),
-    ...createOffers(filedItems, credentials),
+    ...createFiledSection(filedItems, credentials),
     ...createSection(
       createHeader('Skipped'),
       skippedItems.map((staged) => ({ type: 'skipped', item: { staged } })),

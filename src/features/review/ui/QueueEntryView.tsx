@@ -1,4 +1,8 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
 import type { Credential } from '@/entities/credential/model';
+import { CouldCountOffer } from '@/entities/progress/ui/CouldCountOffer';
 import { ActionListItem } from '@/shared/ui/lists/ActionList';
 
 import type { QueueEntry } from '../lib/queueEntries';
@@ -19,7 +23,11 @@ export function QueueEntryView({ credentials, entry }: QueueEntryViewProps) {
     case 'heldHeader':
       return <HeldHeader heldCount={entry.heldCount} />;
     case 'offer':
-      return null;
+      return (
+        <View style={styles.offer}>
+          <CouldCountOffer credential={entry.credential} activityIds={entry.activityIds} />
+        </View>
+      );
     default:
       return (
         <ActionListItem isFirst={entry.isFirst} isLast={entry.isLast}>
@@ -30,3 +38,7 @@ export function QueueEntryView({ credentials, entry }: QueueEntryViewProps) {
       );
   }
 }
+
+const styles = StyleSheet.create((theme) => ({
+  offer: { paddingBottom: theme.spacing.sm },
+}));

@@ -30,7 +30,7 @@ export function QueueHeader({ action, children, title }: QueueHeaderProps) {
 
 export function HeldHeader({ heldCount }: { heldCount: number }) {
   return (
-    <QueueHeader title="Waiting for room">
+    <QueueHeader title="Over the free limit">
       <Banner
         tone="accent"
         icon="lock"

@@ -1,6 +1,7 @@
 import { CertificateThumbnail } from '@/entities/certificate/ui/CertificateThumbnail';
 import type { Credential } from '@/entities/credential/model';
 import type { Staged } from '@/entities/staged/model';
+import { MAX_ATTEMPT_COUNT } from '@/features/capture/lib/importSteps';
 import { formatHours } from '@/shared/lib/hours';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { Badge } from '@/shared/ui/Badge';
@@ -22,6 +23,8 @@ export function ReviewRow({ item }: { item: ReviewItem }) {
   const { staged } = item;
   const title = getItemTitle(staged);
   const { reason, scoreText } = describeItem(item);
+  // Rendering a file that killed the process would kill it again each time the queue opens.
+  const canRender = staged.status !== 'failed' || staged.attemptCount < MAX_ATTEMPT_COUNT;
 
   return (
     <SwipeableRow
@@ -30,7 +33,7 @@ export function ReviewRow({ item }: { item: ReviewItem }) {
       titleLineCount={TITLE_LINE_COUNT}
       subtitle={reason}
       subtitleTone={staged.status === 'failed' ? 'danger' : 'secondary'}
-      leading={<CertificateThumbnail certificateId={staged.certificateId} />}
+      leading={<CertificateThumbnail certificateId={canRender ? staged.certificateId : null} />}
       trailing={scoreText !== null && <Badge tone="warning" label={scoreText} />}
       onPress={() => openReview(staged.id)}
       action={{
