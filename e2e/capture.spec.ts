@@ -89,6 +89,7 @@ test('a bulk import resumes after a reload', async ({ page }) => {
 
 test('undone items are dismissed, restored and saved in sequence', async ({ page }) => {
   await openApp(page, { scenario: 'sample' });
+  await openTab(page, 'Activities');
   await importCertificates(page, ['clean-1.pdf', 'clean-2.pdf']);
   await getButton(page, '2 files checked').click();
   await getButton(page, 'Undo all').click();

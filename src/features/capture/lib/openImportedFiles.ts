@@ -21,7 +21,9 @@ export function openImportedFiles(
   try {
     const [id, ...otherIds] = importFiles(runtime, files);
     if (otherIds.length > 0) {
-      router.dismissTo('/');
+      // `dismissTo` does nothing when the tabs are already on top.
+      const navigate = router.canDismiss() ? router.dismissTo : router.navigate;
+      navigate('/');
     } else if (id !== undefined) {
       const navigate = replacesScreen ? router.replace : router.push;
       navigate({ pathname: '/review/[id]', params: { id } });

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { logError } from '@/shared/lib/logError';
@@ -23,6 +23,7 @@ export function CaptureScreen() {
   const runtime = useRuntime();
   const { filePicker, linkOpener } = runtime.services;
   const { source } = useLocalSearchParams<{ source?: string }>();
+  const navigation = useNavigation<{ setParams(params: { source: undefined }): void }>();
   const { isDenied, requestPermission } = useCameraPermission();
 
   const importSelection = (selection: Promise<PickedFile[]>) =>
@@ -39,8 +40,9 @@ export function CaptureScreen() {
     importSelection(filePicker.pickDocuments({ kind: 'certificate', allowsMultiple: true }));
 
   const openRequestedCamera = useEffectEvent(() => {
-    // Clearing the parameter lets the same shortcut open the camera again.
-    router.setParams({ source: undefined });
+    // Clearing the parameter lets the same shortcut open the camera again. Unlike
+    // `router.setParams`, this also works at a cold start, before the root navigator is ready.
+    navigation.setParams({ source: undefined });
     void openCamera();
   });
   useEffect(() => {

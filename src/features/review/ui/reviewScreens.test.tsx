@@ -24,7 +24,6 @@ async function pickFromFiles({ runtime, services }: App, fileNames: string[]) {
 it('adds a license from a template, imports a PDF and fills the ring', async () => {
   const app = await renderApp();
   await pressButton('Add your first license');
-  await userEvent.paste(screen.getByLabelText(/^Search/), 'florida rn');
   await layOutLists();
   await pressButton(/^Florida Registered Nurse/);
   await pressButton(/^Expires on/);
@@ -46,6 +45,7 @@ it('opens the camera at once, and attaches a damaged file to a manual entry', as
   const services = await createTestServices();
   services.filePicker.queueFiles([await createPickedFile(services, 'dev/certificates/acceptance/truncated.pdf')]);
   const { runtime } = await renderApp({ initialUrl: '/capture?source=camera', services });
+  console.log('CLOCK', typeof (setTimeout as any).clock);
   await screen.findByText(/damaged or incomplete/, {}, READING_TIMEOUT);
 
   await pressButton('Enter manually');
