@@ -4,7 +4,9 @@ import { getButton, importCertificates } from './support/imports';
 
 const TEMPLATE_NAME = 'Florida Registered Nurse (RN)';
 
-test('a new user adds a license, imports a PDF and keeps the hours after a reload', async ({ page }) => {
+test('a new user adds a license, imports a PDF and keeps the hours after a reload', async ({
+  page,
+}) => {
   const ring = page.getByRole('img', { name: `${TEMPLATE_NAME}: 3 of 24 h` });
   await openApp(page, { tier: 'free' });
   await addCredentialFromTemplate(page, 'florida rn', TEMPLATE_NAME, '2027-04-30');

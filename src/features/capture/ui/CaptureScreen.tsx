@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
+import { useReviewCount } from '@/entities/staged/lib/useReviewCount';
 import { logError } from '@/shared/lib/logError';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import type { PickedFile } from '@/shared/services/filePicker';
@@ -8,6 +9,7 @@ import { ActionList } from '@/shared/ui/lists/ActionList';
 import { ListRow } from '@/shared/ui/lists/ListRow';
 import { StackScreen } from '@/shared/ui/screens/StackScreen';
 import { StateView } from '@/shared/ui/StateView';
+import { TextButton } from '@/shared/ui/TextButton';
 import { showToast } from '@/shared/ui/toast/toastStore';
 
 import { openImportedFiles } from '../lib/openImportedFiles';
@@ -25,6 +27,7 @@ export function CaptureScreen() {
   const { source } = useLocalSearchParams<{ source?: string }>();
   const navigation = useNavigation<{ setParams(params: { source: undefined }): void }>();
   const { isDenied, requestPermission } = useCameraPermission();
+  const reviewCount = useReviewCount();
 
   const importSelection = (selection: Promise<PickedFile[]>) =>
     selection.then(
@@ -52,7 +55,18 @@ export function CaptureScreen() {
   }, [source]);
 
   return (
-    <StackScreen title="Add CE" leading="close">
+    <StackScreen
+      title="Add CE"
+      leading="close"
+      trailing={
+        reviewCount > 0 && (
+          <TextButton
+            label={`${reviewCount} to review`}
+            onPress={() => router.dismissTo('/review')}
+          />
+        )
+      }
+    >
       {isDenied ? (
         <StateView
           isCompact

@@ -19,7 +19,11 @@ export type QueueEntry = { key: string } & (
   | (RowContent & { isFirst: boolean; isLast: boolean })
 );
 
-function createSection(header: QueueEntry, rows: RowContent[], offers: QueueEntry[] = []): QueueEntry[] {
+function createSection(
+  header: QueueEntry,
+  rows: RowContent[],
+  offers: QueueEntry[] = [],
+): QueueEntry[] {
   const entries = rows.map((row, index) => ({
     ...row,
     // A row that changes section must remount, or it would keep its swiped position.

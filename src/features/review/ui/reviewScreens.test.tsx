@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { selectActivities } from '@/entities/activity/lib/queries';
 import { createPickedFile } from '@dev/testing/createPickedFile';
@@ -8,13 +9,24 @@ import { addManualActivities, pickAcceptanceFiles } from '@dev/testing/importFix
 import { layOutLists, pickDate, renderApp } from '@dev/testing/renderApp';
 import { addCredential } from '@dev/testing/testRuntime';
 
-const READING_TIMEOUT = { timeout: 60_000 };
+const READING_TIMEOUT = { interval: 10, timeout: 60_000 };
 const CLEAN_TITLE = 'Fluid and Electrolyte Balance in Adults';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
-const findButton = (name: RegExp | string) => screen.findByRole('button', { name }, READING_TIMEOUT);
+const findButton = (name: RegExp | string) =>
+  screen.findByRole('button', { name }, READING_TIMEOUT);
 const pressButton = async (name: RegExp | string) => userEvent.press(await findButton(name));
+
+/** A virtualized list ignores presses until its rows have a size. */
+async function layOutRows() {
+  const layout = { x: 0, y: 0, width: 358, height: 64 };
+  await act(async () => {
+    for (const view of screen.UNSAFE_queryAllByType(View)) {
+      view.props.onLayout?.({ nativeEvent: { layout } });
+    }
+  });
+}
 
 async function pickFromFiles({ runtime, services }: App, fileNames: string[]) {
   services.filePicker.queueFiles(await pickAcceptanceFiles(runtime, fileNames));
@@ -25,6 +37,7 @@ it('adds a license from a template, imports a PDF and fills the ring', async () 
   const app = await renderApp();
   await pressButton('Add your first license');
   await layOutLists();
+  await layOutRows();
   await pressButton(/^Florida Registered Nurse/);
   await pressButton(/^Expires on/);
   pickDate('2027-04-30');
@@ -43,9 +56,10 @@ it('adds a license from a template, imports a PDF and fills the ring', async () 
 
 it('opens the camera at once, and attaches a damaged file to a manual entry', async () => {
   const services = await createTestServices();
-  services.filePicker.queueFiles([await createPickedFile(services, 'dev/certificates/acceptance/truncated.pdf')]);
+  services.filePicker.queueFiles([
+    await createPickedFile(services, 'dev/certificates/acceptance/truncated.pdf'),
+  ]);
   const { runtime } = await renderApp({ initialUrl: '/capture?source=camera', services });
-  console.log('CLOCK', typeof (setTimeout as any).clock);
   await screen.findByText(/damaged or incomplete/, {}, READING_TIMEOUT);
 
   await pressButton('Enter manually');
@@ -62,9 +76,15 @@ it('opens the camera at once, and attaches a damaged file to a manual entry', as
 });
 
 it('opens the Paywall for the 21st activity and keeps the draft', async () => {
-  const app = await renderApp({ initialUrl: '/capture', seedData: (runtime) => addManualActivities(runtime, 20) });
+  const app = await renderApp({
+    initialUrl: '/capture',
+    seedData: (runtime) => addManualActivities(runtime, 20),
+  });
   await pickFromFiles(app, ['clean-1.pdf']);
-  await userEvent.paste(await screen.findByDisplayValue(CLEAN_TITLE, {}, READING_TIMEOUT), 'Corrected');
+  await userEvent.paste(
+    await screen.findByDisplayValue(CLEAN_TITLE, {}, READING_TIMEOUT),
+    'Corrected',
+  );
   await pressButton('Save activity');
   await waitFor(() => expect(app.getPathname()).toBe('/paywall'));
 
