@@ -75,16 +75,16 @@ export async function readCertificate(
     return { width, height, fields: extractPageFields(content, pageIndex, context) };
   }
 
-  async function readPage(pageIndex: number, isAppendix: boolean): Promise<StagedFields> {
+  async function readPage(pageIndex: number, followsCertificate: boolean): Promise<StagedFields> {
     const layer = await readTextLayer(services, file, pageIndex);
     const content = { ...layer, layerLines: layer.lines, ocrLines: [] };
     const layerFields = extractPageFields(content, pageIndex, context);
-    if (!hasMissingField(layerFields) || (isAppendix && !isSparse(layer.lines))) {
+    if (!hasMissingField(layerFields) || (followsCertificate && !isSparse(layer.lines))) {
       return layerFields;
     }
     ocrPageCount += 1;
     const { fields, width, height } = await readWithOcr(layer, pageIndex, OCR_LONG_EDGE_PX);
-    if (isAppendix || !isEveryFieldPassing(fields)) {
+    if (followsCertificate || !isEveryFieldPassing(fields)) {
       return fields;
     }
     // A small photo is never enlarged, so the second size must be below its own.

@@ -24,6 +24,7 @@ describe('category', () => {
     ['Annual Update', '4 CPE credits in Auditing', 'accounting-auditing'],
     ['Annual Update', 'Field of study\tRegulatory Ethics', 'ethics'],
     ['Annual Update', 'Field of study: Taxes', 'general'],
+    ['Annual Update', '1.0 contact hour, all of which is pharmacology', 'pharmacology'],
     ['Annual Update', 'Category A\n+Synergy CERP', 'cerp-a'],
     ['Annual Update', '1.5 ARRT Category A credits', 'general'],
     ['Annual Update', 'Total hours: 2\nEthics hours: 0', 'general'],

@@ -43,6 +43,7 @@ describe('a completion date that passes', () => {
     'Spring Forum 2026\nDate completed\tMarch 4',
     'March 4, 2026\nProvider approval period: 05/12/2024 – 05/12/2027',
     'Exam submitted: 03/04/26\nActivity expires: 01/15/27',
+    'Aired and attended March 4, 2026',
     'UAN 0998-0000-25-011-H03-P\nMarch 4, 2026',
   ])('reads %j as 2026-03-04', (text) => {
     expect(extractDate(text)).toEqual({ value: '2026-03-04', reason: null });

@@ -3,7 +3,7 @@ import { type CategoryId, GENERAL_CATEGORY } from '@/entities/category/model';
 import { maskSpans } from '../layout/maskSpans';
 import { getLineAt, getTextBefore, type Page, type Span } from '../layout/page';
 import { US_STATE, US_STATE_CODE } from '../vocabulary/regions';
-import { compileTerms, joinTerms } from '../vocabulary/terms';
+import { compileTerms, joinTerms, takeUntil } from '../vocabulary/terms';
 import { findPrintedTopics, GENERAL_CREDIT_TYPE } from '../vocabulary/topics';
 import { getUnit, type Unit } from '../vocabulary/units';
 import { type Amount, findAmounts } from './amounts';
@@ -59,7 +59,7 @@ const DEFINITION_BEFORE = compileTerms`
 const DEFINITION_AFTER = new RegExp(
   String.raw`^\)? ?${joinTerms`
     equals?, consists, is (?:equal|equivalent|defined|based|awarded (?:for|per)), represents, per, for (?:each|every), each, every,
-    a (?:day|year), requirement, required, basis, states?, jurisdictions?`}\b`,
+    a (?:day|year), requirement, (?:are |is )?required, basis, states?, jurisdictions?`}\b`,
   'i',
 );
 const MINUTE_HOUR = /^minutes?[ -](?:credit |contact )?hour/i;
@@ -78,7 +78,8 @@ const CREDIT_NAME_DIGIT =
 /** The length of a credit hour in a label, as in "Total 50-minute hours". */
 const HOUR_LENGTH = /\b[56]0[ -]min(?:ute|\.)?(?= (?:credit|hour|state|jurisdiction))/gi;
 
-const getClause = (amount: Amount) => amount.textAfter.split(CLAUSE_BREAK)[0]!;
+const getClause = (amount: Amount) =>
+  takeUntil(amount.textAfter.replace(/^,? all (?:of which|in)/, ''), CLAUSE_BREAK);
 
 function isDefinition(page: Page, text: string, amount: Amount): boolean {
   const { quantity, unitText, textAfter, form } = amount;

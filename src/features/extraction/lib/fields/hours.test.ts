@@ -62,6 +62,8 @@ describe('hours that pass', () => {
     ['Lecture hours: 4\nLab hours: 4\nTotal hours: 8', 8],
     ['Minutes attended: 104\nCPE earned: 2', 2],
     ['has completed\tthree (3)\tclassroom hours', 3],
+    ['6 hours were added. 120 hours are required in each period.', 6],
+    ['Session\tHours\nKeynote\t1.5\nPanel\t1.5\nTotal hours earned: 3', 3],
     ['Hours: 0.25', 0.25],
     ['Hours: 100', 100],
   ])('reads %j as %d', (text, value) => {

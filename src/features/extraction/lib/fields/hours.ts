@@ -11,7 +11,7 @@ import {
 import { getLineAt, getSpanText, type Page, type Span } from '../layout/page';
 import { createField, createMissingField, type Evidence, includeIf } from '../scoring';
 import { compileTerms } from '../vocabulary/terms';
-import type { CreditMention, CreditRole } from './creditMentions';
+import type { CreditMention } from './creditMentions';
 import {
   collectTopicCredits,
   convertToCredits,
@@ -20,23 +20,10 @@ import {
   isLimit,
   sumByCategory,
 } from './credits';
-
-/** Ordered from the most to the least authoritative. */
-const ROLE_EVIDENCE: Record<CreditRole, Evidence> = {
-  earned: { score: 0.97 },
-  stated: { score: 0.94 },
-  offered: { score: 0.88 },
-  designated: { score: 0.7, reason: 'Lists the course’s hours, not yours' },
-  maximum: { score: 0.6, reason: 'Lists a maximum, not your hours' },
-  duration: { score: 0.87 },
-};
-const ROLES = Object.keys(ROLE_EVIDENCE) as CreditRole[];
+import { COMPETING_TOTALS, findTotal, isAward } from './totalHours';
 
 const DOUBTS = {
-  competingTotals: { score: 0.5, reason: 'Lists different amounts of credit' },
-  differentDuration: { score: 0.7, reason: 'Credit and course length differ' },
   range: { score: 0.5, reason: 'Lists a range of hours' },
-  summedParts: { score: 0.7, reason: 'Added up from several lines' },
   assumedCeu: { score: 0.7, reason: 'Check how many hours a CEU is' },
   assumedPoint: { score: 0.7, reason: 'Lists points, not hours' },
   noCredit: { score: 0.4, reason: 'Says it carries no credit' },
@@ -54,7 +41,6 @@ const CLAIM_PROMPT = compileTerms`
 const SELF_DECLARATION = compileTerms`[i1] (?:\w+ ){0,4}?(?:claim|claiming|attended|earned), (?:credits?|hours)\W{0,4}claimed`;
 /** What OCR makes of 1.5 or 2.0 when it misses the point. */
 const POSSIBLE_DECIMAL = /^\d{1,2}[05]$/;
-const FIFTY_MINUTE_HOUR_RATIO = 1.2;
 
 /** How the page assigns the hours to topics. */
 export interface CreditTopics {
@@ -71,98 +57,6 @@ export interface CreditTopics {
 export interface HoursResult {
   field: StagedField<number>;
   topics?: CreditTopics;
-}
-
-interface Total extends Credit {
-  evidence: Evidence[];
-}
-
-const isAward = ({ role }: Credit) => role === 'earned' || role === 'stated';
-
-/** A larger offer or maximum agrees with the amount earned; any other difference does not. */
-function isRival(other: Credit, total: Credit): boolean {
-  const isCeiling = isLimit(other) || (other.role === 'offered' && total.role === 'earned');
-  return (
-    other.role === total.role ||
-    (other.role !== 'duration' && !(isCeiling && other.hours > total.hours))
-  );
-}
-
-/** Providers round down to a quarter or a half, and many count a 50-minute hour. */
-const isCreditForDuration = (creditHours: number, durationHours: number) =>
-  [1, FIFTY_MINUTE_HOUR_RATIO].some((ratio) => {
-    const surplusHours = ratio * durationHours - creditHours;
-    return surplusHours > -0.02 && surplusHours < 0.25;
-  });
-
-function chooseTotal(credits: Credit[]): Total | undefined {
-  const role = ROLES.find((name) => credits.some((credit) => credit.role === name));
-  const [lowest] = credits
-    .filter((credit) => credit.role === role)
-    .sort((first, second) => first.hours - second.hours);
-  const total = credits.find((credit) => credit.isTotal && isAward(credit)) ?? lowest;
-  if (!total) {
-    return undefined;
-  }
-  const others = credits.filter((credit) => credit.hours !== total.hours);
-  const hasOtherDuration = others.some(
-    ({ role, hours }) => role === 'duration' && !isCreditForDuration(total.hours, hours),
-  );
-  const evidence = [
-    ROLE_EVIDENCE[total.role],
-    ...includeIf(
-      others.some((other) => isRival(other, total)),
-      DOUBTS.competingTotals,
-    ),
-    ...includeIf(hasOtherDuration, DOUBTS.differentDuration),
-  ];
-  return { ...total, evidence };
-}
-
-const sumCredits = (credits: Credit[]): Total => ({
-  ...credits[0]!,
-  hours: sumHours(credits.map(({ hours }) => hours)),
-  evidence: [DOUBTS.summedParts],
-});
-
-/** The rows of a table can be separate courses, so only days and sessions confirm a total. */
-function findTotalOfSegments(segments: Credit[], others: Credit[]): Total {
-  const total = chooseTotal(others);
-  const sum = sumCredits(segments);
-  if (!total || isLimit(total)) {
-    return sum;
-  }
-  const isConfirmed = total.hours === sum.hours && !segments.some(({ isTableRow }) => isTableRow);
-  return {
-    ...total,
-    evidence: [...total.evidence, ...includeIf(!isConfirmed, DOUBTS.competingTotals)],
-  };
-}
-
-/** Prefers a printed total, then the sum of several credit types, then the one typed amount. */
-function findTotal(credits: Credit[], topicCredits: Credit[]): Total | undefined {
-  const wholes = credits.filter((credit) => !credit.isPart);
-  const untyped = wholes.filter(
-    (credit) =>
-      getTopic(credit) === undefined || (credit.isTotal && getTopic(credit) === GENERAL_CATEGORY),
-  );
-  const segments = untyped.filter((credit) => credit.isSegment && !credit.isTotal);
-  if (segments.length > 1) {
-    return findTotalOfSegments(
-      segments,
-      untyped.filter((credit) => !segments.includes(credit)),
-    );
-  }
-  if (
-    untyped.some((credit) => !isLimit(credit) && (credit.role !== 'duration' || credit.isTotal))
-  ) {
-    return chooseTotal(untyped);
-  }
-  const addends = topicCredits.filter((credit) => !credit.isPart);
-  if (new Set(addends.map(getTopic)).size > 1) {
-    return sumCredits(addends);
-  }
-  return chooseTotal(wholes.filter((credit) => credit.form !== 'share' || credit.isTotal));
 }
 
 function findDoubts(page: Page, total: Credit, credits: Credit[]): Evidence[] {
@@ -184,7 +78,7 @@ function findDoubts(page: Page, total: Credit, credits: Credit[]): Evidence[] {
     ...includeIf(total.isRange, DOUBTS.range),
     ...includeIf(total.unit === 'point', DOUBTS.assumedPoint),
     ...includeIf(total.unit === 'ceu', DOUBTS.assumedCeu),
-    ...includeIf(hasUnexplainedPart, DOUBTS.competingTotals),
+    ...includeIf(hasUnexplainedPart, COMPETING_TOTALS),
     ...includeIf(NO_CREDIT_STATEMENT.test(page.text), DOUBTS.noCredit),
     ...includeIf(
       isHandwritten || (!isAward(total) && CLAIM_PROMPT.test(page.text)),

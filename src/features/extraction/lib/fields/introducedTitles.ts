@@ -20,7 +20,7 @@ const COMPLETION_VERB = joinTerms`
   (?<!date )complet(?:ed|ing), (?<!certificate of )completion of, (?<!date )attend(?:ed|ing), attendance (?:at|in|of|for),
   participat(?:ed|ing|ion) (?:in|at), (?:took|taken|taking) part in, took, passed, finish(?:ed|ing), viewed, has reviewed, (?:en)?titled,
   requirements (?:of|for), (?:credits?|hours?|units?|ceus?|pd[hu]s?)(?:\(s\))?\W{0,2} for,
-  for (?:the|this) (?:\S+ ){0,4}?${ACTIVITY_NOUN}, present (?:at|for), certificate for, (?:instruction|education|training) (?:in|on)(?=\n)`;
+  for (?:the|this) (?:\S+ ){0,4}?${ACTIVITY_NOUN}, present (?:at|for), certificate for, (?<=\n)in(?=\n), (?:instruction|education|training) (?:in|on)(?=\n)`;
 const INTRODUCTION = new RegExp(String.raw`\b${COMPLETION_VERB}(?![a-z])`, 'gi');
 /** Ends a line that the title follows. */
 const INTRODUCTION_END = compileTerms`

@@ -54,6 +54,8 @@ describe('a provider that passes', () => {
     ['From: Alder Vale Institute <ce@alder.example>', ''],
     ['', 'Alder Vale Institute\nFlorida Provider #50-4471'],
     ['# Alder Vale Institute', 'Provider name: Shay Donnelly\nLevel: AEMT'],
+    ['# Alder Vale Institute\n+Office of Teaching and Learning', ''],
+    ['# Alder Vale Institute\tFlorida CLE', ''],
     ['ALDER VALE INSTITUTE', 'Alder Vale Institute is approved by the board.'],
   ])('reads the header %j and the footer %j', (header, footer) => {
     expect(extractProvider(header, footer)).toEqual({

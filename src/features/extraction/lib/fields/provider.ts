@@ -9,6 +9,7 @@ import {
   createMissingField,
   type Evidence,
 } from '../scoring';
+import { ACTIVITY_NOUN } from '../vocabulary/labels';
 import {
   EMPLOYER_OR_VENUE,
   isOrganizationName,
@@ -51,6 +52,8 @@ const CERTIFYING_LINE = compileTerms`^(?:hereby |proudly )?(?:certifies|verifies
 const PROVIDER_NUMBER = /\b(?:provider|sponsor) (?:#|no\b|number|id\b)/i;
 /** Emergency services and life-support cards call the holder a provider. */
 const CLINICIAN_AS_PROVIDER = compileTerms`ems, a?emt, paramedic, bls, acls, pals, npi`;
+const WORDMARK = /^[A-Za-z]{7,}(?: [A-Za-z]+)?$/;
+const EVENT_WORD = compileTerms`${ACTIVITY_NOUN}, rounds, day, week, summit, annual, official, excellence, matters`;
 const SPEAKER_LABEL = /\b(?:presented|conducted|delivered|given) by$|^from$/i;
 
 /** Also introduces a venue or a commercial supporter, so a letterhead competes with it. */
@@ -95,7 +98,11 @@ function getStandaloneEvidence(
   const isInDomain = domains.some((domain) => getNameKey(domain) === getNameKey(name));
   // OCR reads the emblem beside a wordmark as one more letter, so only a text layer counts.
   const isWordmark =
-    !firstLine.isOcr && /^[A-Za-z]{7,}$/.test(name) && firstLine.fontSize > page.bodyFontSize;
+    !firstLine.isOcr &&
+    (!name.includes(' ') || (start === 0 && page.holderLine !== undefined)) &&
+    WORDMARK.test(name) &&
+    !EVENT_WORD.test(name) &&
+    firstLine.fontSize > page.bodyFontSize;
   return isInDomain ? EVIDENCE.repeatedLogo : isWordmark ? EVIDENCE.wordmark : EVIDENCE.logo;
 }
 

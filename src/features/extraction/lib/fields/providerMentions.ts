@@ -18,7 +18,8 @@ import {
   isOrganizationName,
 } from '../vocabulary/organizations';
 import { hasPersonMarker, isSignatory, JOB_TITLE } from '../vocabulary/people';
-import { compileTerms, hasOnlyWords, joinTerms } from '../vocabulary/terms';
+import { US_STATE } from '../vocabulary/regions';
+import { compileTerms, hasOnlyWords, joinTerms, takeUntil } from '../vocabulary/terms';
 import type { AnalyzedPage } from './analyzePage';
 import { readLeadingName } from './names';
 
@@ -47,15 +48,18 @@ const AGENT_PHRASE = compileGlobal(
     (?:${PROVIDING_VERB}|authorized|implemented|developed) (?:online |live |jointly )?by,
     (?:offered|provided) through, (?<=\n)by, on behalf of, activity is approved by(?=[^.]{3,60}\ban organization accredited)`}:? (?:the )?`,
 );
-const PREPOSITION = /\b[a-z]+ (?:of|from|with|through|at) (?:the )?(?=[A-Z])/g;
+const PREPOSITION = /\b(?:joined|[a-z]+ (?:of|from|with|through|at)) (?:the )?(?=[A-Z])/g;
 const PLACE_OR_DATE = / (?:on|in) (?=\S+$)| at (?!\S+$)/;
 /** "Education Department of" before the name of the organization that it belongs to. */
 const DEPARTMENT_PREFIX =
   /^(?:\S+ ){1,4}(?:Department|Office|Division) (?:of|at) (?:the )?(?=\S+ \S+ )/;
+const DEPARTMENT = /^(?:office|department|division|center) (?:of|for) /i;
 const COPYRIGHT = compileGlobal(String.raw`(?:©|\bcopyright)(?: ©)?(?: \d{4})? `);
 
 const SENTENCE_OPENING = /^(?:(?:In support|As an?|Accreditation)[^,:]{0,60}[,:] )?(?:The |THE )?/;
-const NOT_A_NAME = compileTerms`^(?:this|these|it|we|i|you|your|our|each|all|credits?|provider|approved|has|is), (?:approved|accredited|authorized|registered)$`;
+const NOT_A_NAME = compileTerms`
+  ^(?:this|these|it|we|i|you|your|our|each|all|credits?|provider|approved|has|is), (?:approved|accredited|authorized|registered)$,
+  ^${US_STATE} (?:m?cle|c[mp]?e)$`;
 /** What can stand between a subject and its verb: an apposition or a parenthesis. */
 const APPOSITION = /^(?:,? ?\([^()]*\))?(?:,[^]*,| ?#\S+,?|,)? ?$/;
 const SUPPORTER_CONTEXT = compileTerms`
@@ -81,7 +85,7 @@ function createMention(start: number, name: string, role: ProviderRole): Provide
   return isName ? [{ name: name.replace(DEPARTMENT_PREFIX, ''), role, start, end }] : [];
 }
 
-const trimName = (text: string) => text.split(NAME_END)[0]!;
+const trimName = (text: string) => takeUntil(text, NAME_END);
 
 function findLabeledMentions(page: AnalyzedPage): ProviderMention[] {
   return page.labeledValues
@@ -115,7 +119,7 @@ function findObjectMentions(page: Page, phrase: RegExp, role: ProviderRole) {
   return [...page.text.matchAll(phrase)].flatMap((match) => {
     const { start, end } = getMatchSpan(match);
     const textAfter = getTextAfter(page, end);
-    const [name = ''] = readLeadingName(textAfter).split(PLACE_OR_DATE);
+    const name = takeUntil(readLeadingName(textAfter), PLACE_OR_DATE);
     const isSupporter = SUPPORTER_CONTEXT.test(getTextBefore(page, start).slice(-30));
     return isSupporter || hasPersonMarker(textAfter) ? [] : createMention(end, name, role);
   });
@@ -127,7 +131,9 @@ function hasOtherRole(page: AnalyzedPage, block: Block): boolean {
   const isNear = above !== undefined && isWithinGap(above, block.firstLine, 1.5);
   const isLeadIn = isNear && / (?:by|from|with|at|of)(?: the)?:?$/i.test(` ${above.text}`);
   return (
-    (isNear && above === page.holderLine) ||
+    (isNear &&
+      (above === page.holderLine ||
+        (DEPARTMENT.test(block.text) && isOrganizationName(above.text)))) ||
     (isLeadIn && OTHER_ROLE_LABEL.test(above.text.slice(-40))) ||
     page.labeledValues.some(
       ({ start, label }) => start === block.start && OTHER_ROLE_LABEL.test(label),
@@ -163,7 +169,7 @@ function findStandaloneMentions(page: AnalyzedPage, block: Block): ProviderMenti
     block.firstLine === page.holderLine ||
     hasPersonMarker(block.text) ||
     isSignatory(block.text) ||
-    ((JOB_TITLE.exec(name)?.index ?? Infinity) < 12 && !isOrganizationName(name)) ||
+    (JOB_TITLE.test(name) && !isOrganizationName(name)) ||
     hasOtherRole(page, block);
   return (isExcluded ? [] : createMention(block.start, name, 'standalone')).map((mention) => ({
     ...mention,

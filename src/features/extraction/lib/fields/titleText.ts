@@ -1,7 +1,7 @@
 import { getLineAt, getSpanText, type Page, type Span } from '../layout/page';
 import { ACTIVITY_NOUN, PROVIDING_VERB } from '../vocabulary/labels';
 import { MONTH } from '../vocabulary/months';
-import { isCapitalized, joinTerms, MINOR_WORDS } from '../vocabulary/terms';
+import { isCapitalized, joinTerms, MINOR_WORDS, takeUntil } from '../vocabulary/terms';
 
 export const MAX_TITLE_LENGTH = 220;
 
@@ -40,7 +40,7 @@ export function trimTitle(page: Page, span: Span): Span {
   const text = getSpanText(page, span).slice(0, MAX_TITLE_LENGTH);
   const quotation = QUOTED_TEXT.exec(text);
   const isWhollyQuoted = quotation && !/^:? [A-Z]/.test(text.slice(quotation[0].length));
-  const title = isWhollyQuoted ? (quotation[1] ?? quotation[2]!) : text.split(TITLE_END)[0]!;
+  const title = isWhollyQuoted ? (quotation[1] ?? quotation[2]!) : takeUntil(text, TITLE_END);
   const start = span.start + (isWhollyQuoted ? 1 : 0);
   const codeLength = COURSE_CODE.exec(title)?.[0].length ?? 0;
   return { start: start + codeLength, end: start + Math.max(codeLength, trimEnd(title).length) };

@@ -1,7 +1,7 @@
 import { isLabel } from '../vocabulary/labels';
 import { splitFragment } from './fragments';
-import { isLetterSpaced, normalizeText, removeLetterSpacing } from './normalizeText';
 import { type Fragment, getCenterY, type Line } from './page';
+import { isLetterSpaced, removeLetterSpacing, repairText } from './repairText';
 
 /** Gaps, as multiples of the font size. */
 const WORD_GAP = 0.12;
@@ -59,7 +59,7 @@ function joinFragments(fragments: Fragment[]): Fragment {
   );
   return {
     ...longest,
-    text: normalizeText(texts.join('')),
+    text: repairText(texts.join('')),
     left: fragments[0]!.left,
     right: fragments.at(-1)!.right,
     confidence: fragments.reduce((lowest, { confidence }) => Math.min(lowest, confidence), 1),

@@ -1,5 +1,7 @@
 import type { Box, PageText } from '@/shared/services/documentReader';
 
+import { takeUntil } from '../vocabulary/terms';
+
 /** What was read from one page. Either list of lines can be empty. */
 export interface PageContent extends Pick<PageText, 'height' | 'width'> {
   layerLines: PageText['lines'];
@@ -126,5 +128,5 @@ export function getTextBefore(page: Page, offset: number, text = page.text): str
 /** Returns the text between `offset` and the end of the sentence, at most 120 characters. */
 export function getTextAfter(page: Page, offset: number, text = page.text): string {
   const end = Math.min(getBlockAt(page, offset).end, offset + CONTEXT_LENGTH);
-  return text.slice(offset, end).split(SENTENCE_BOUNDARY)[0] ?? '';
+  return takeUntil(text.slice(offset, end), SENTENCE_BOUNDARY);
 }

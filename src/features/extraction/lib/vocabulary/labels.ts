@@ -11,7 +11,7 @@ const ACTIVITY_QUALIFIER = joinTerms`
 const ACTIVITY = `(?:${ACTIVITY_QUALIFIER} )?${ACTIVITY_NOUN}(?: ?(?:/|or) ?${ACTIVITY_NOUN})?`;
 
 export const TITLE_LABEL = compileExactTerms`
-  title, (?:learning )?(?:item|content|assignment) (?:title|name), learning item, ${ACTIVITY}(?: (?:title|name|topic))?(?: (?:completed|attended|taken))?,
+  title, what, certification, (?:learning )?(?:item|content|assignment) (?:title|name), learning item, ${ACTIVITY}(?: (?:title|name|topic))?(?: (?:completed|attended|taken))?,
   (?:title|name) of (?:the )?${ACTIVITY}, (?:subject(?: matter)?|topic) ?/ ?title,
   title ?/ ?(?:subject|topic), ${ACTIVITY} (?:code|number|no\.?|#) (?:and|&|/) (?:title|name),
   ${ACTIVITY} (?:title|name) (?:and|&|/) (?:code|number|no\.?|#)`;
@@ -32,7 +32,7 @@ export const PROVIDER_LABEL = compileExactTerms`
   (?:sponsoring|issuing|providing|training|presenting|host|awarding) (?:organi[sz]ation|agency|body|institution|entity)`;
 
 export const HOLDER_LABEL = compileExactTerms`
-  name, full name, (?:awarded|presented|issued|granted) to,
+  name, full name, who, (?:awarded|presented|issued|granted) to,
   (?:name of )?(?:participant|learner|attendee|student|licensee|attorney|recipient|employee|member|nurse|physician|educator|teacher|trainee|pharmacist|candidate|holder|registrant)(?:'s)?(?: name)?`;
 
 export const CATEGORY_LABEL = compileExactTerms`
@@ -56,15 +56,18 @@ export const LABEL_WORDS = createWordSet(`
   printed profession program provided provider record reference registration release released renew
   renewal result s score session signature signed speaker speakers sponsor start state status
   student study subject through time title topic total trainer training type unit units until valid
-  value venue verification version uan universal item department manager assigned role specialty credential
+  value venue verification version when where uan universal item department manager assigned role specialty credential
 `);
 
 const MAX_LABEL_LENGTH = 48;
 
-/** Removes a list marker or an acronym, the trailing colon and a parenthetical such as "(s)" or "(MM/DD/YYYY)". */
+/** Removes a leading translation, list marker or acronym, the trailing colon and a parenthetical such as "(s)" or "(MM/DD/YYYY)". */
 export const trimLabel = (text: string) =>
   text
-    .replace(/^[A-Z\d][.)] |^[A-Z]{3,5} (?=[A-Z][a-z]+ \w+:$)| ?\([^()]{0,30}\)| ?[:.]$/g, '')
+    .replace(
+      /^[^/\d]+ \/ |^[A-Z\d][.)] |^[A-Z]{3,5} (?=[A-Z][a-z]+ \w+:$)| ?\([^()]{0,30}\)| ?[:.]$/g,
+      '',
+    )
     .trim();
 
 const LABEL_ENDING =

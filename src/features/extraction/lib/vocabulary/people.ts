@@ -4,7 +4,7 @@ import { compileTerms, joinTerms } from './terms';
 const POST_NOMINAL = joinTerms`
   RN, LPN, LVN, APRN, [ACDFP]{0,2}NP(?:-B?C)?, CRNA, CNM, CNS, CNA, [BM]SN, M\.?D, D\.?O, PA(?:-C)?, MBBS, DDS,
   DMD, RDH, DVM, DPM, OD, DC, Pharm\.?D, RPh, CPhT, D?PTA?, OTR(?:/L)?, C?OTA, OTD, CCC-SLP, SLP, AuD, RRT, RDN?,
-  RT, RDMS, ATC, LI?CSW, L?MSW, LMFT, LPCC?, LMHC, LMT, BCBA, Psy\.?D, Ph\.?D, Ed\.?D, M\.?Ed, MPH, MBA, MS, MA,
+  RT, RDMS, ATC, LI?CSW, L?MSW, LMFT, LPCC?, LMHC, LMT, BCBA, Psy\.?D, Ph\.?D, Ed\.?D, M\.?Ed, MPH, MBA, M\.?[SA],
   CPA, EA, CFP, Esq, J\.?D, PE, AIA, PMP, CISSP, NRP, A?EMT(?:-[BP])?, Paramedic, Jr, Sr, [A-Z]{4,5}(?:-[A-Z]{1,3})?(?=$|,)`;
 
 const NAME_WITH_POST_NOMINAL = new RegExp(

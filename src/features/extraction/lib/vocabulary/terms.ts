@@ -14,6 +14,12 @@ export function compileExactTerms(template: TemplateStringsArray, ...values: str
   return new RegExp(`^${joinTerms(template, ...values)}$`, 'i');
 }
 
+/** Returns the text before the first match of `pattern`, or all of it. */
+export function takeUntil(text: string, pattern: RegExp): string {
+  const index = text.search(pattern);
+  return index < 0 ? text : text.slice(0, index);
+}
+
 export const createWordSet = (wordList: string) => new Set(wordList.trim().split(/\s+/));
 
 /** Returns the words and numbers of `text` in lowercase. */

@@ -30,7 +30,7 @@ export const removeLetterSpacing = (text: string) =>
   text.replace(/ (?! )/g, '').replace(/[A-Za-z]{6,}/g, splitJoinedWords);
 
 /** Repairs the artifacts of typesetting and keeps the wording as printed. */
-export function normalizeText(text: string): string {
+export function repairText(text: string): string {
   return text
     .normalize('NFC')
     .replace(LIGATURE, (ligature) => ligature.normalize('NFKC'))
