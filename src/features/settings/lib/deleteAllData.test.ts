@@ -1,15 +1,19 @@
 import initSqlJs from 'sql.js';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { selectTier } from '@/entities/entitlement/lib/queries';
 import { getSettings, updateSettings } from '@/entities/settings/service';
 import { openBackup } from '@/features/backup/lib/openBackup';
 import { restoreBackup } from '@/features/backup/lib/restoreBackup';
 import { writeBackup } from '@/features/backup/lib/writeBackup';
+import { importFiles } from '@/features/capture/lib/importFiles';
+import { drainImportQueue } from '@/features/capture/lib/importQueue';
 import { enableSync } from '@/features/sync/lib/syncActions';
 import { runSync } from '@/features/sync/lib/syncScheduler';
+import { publishWidgets } from '@/features/widgets/lib/widgetScheduler';
 import { createSqlJsDatabase, exportDatabase } from '@dev/database/createSqlJsDatabase';
 import { writeTemporaryFile } from '@dev/lib/writeTemporaryFile';
+import { createPickedFile } from '@dev/testing/createPickedFile';
 import { createLinks, floridaCredential } from '@dev/testing/factories';
 import {
   addActivityWithFile,
@@ -44,9 +48,12 @@ test('no deleted text remains in the database file', async () => {
   expect(fileText).not.toMatch(/RN9000001|private|certificate\.pdf/);
 });
 
-test('files, caches, preferences and notifications are deleted', async () => {
+test('files, caches, preferences, notifications and widget data are deleted', async () => {
   const runtime = await createTestRuntime();
-  const { fileStore, notifier } = runtime.services;
+  const { fileStore, notifier, widgetPublisher } = runtime.services;
+  addCredential(runtime);
+  await publishWidgets(runtime);
+  expect(widgetPublisher.getTimeline()).not.toEqual([]);
   await addActivityWithFile(runtime, 'original');
   await writeBackup(runtime);
   await updateSettings(runtime, { accent: 'plum', holderName: 'Ada' });
@@ -64,6 +71,7 @@ test('files, caches, preferences and notifications are deleted', async () => {
   expect(await readCertificateTexts(runtime)).toEqual([]);
   expect(await fileStore.cache.listFiles('backup')).toEqual([]);
   expect(notifier.getScheduledNotifications()).toEqual([]);
+  expect(widgetPublisher.getTimeline()).toEqual([]);
   for (const settings of [runtime, await relaunchRuntime(runtime.services)].map(getSettings)) {
     expect(settings).toMatchObject({ accent: 'teal', holderName: '' });
   }
@@ -102,6 +110,26 @@ test('a running sync writes nothing after the deletion', async () => {
 
   expect(getActivityTitles(second)).toEqual([]);
   expect(getSettings(second)).toMatchObject({ syncOn: false, syncState: 'off' });
+});
+
+test('a running bulk import writes nothing after the deletion', async () => {
+  const runtime = await createTestRuntime();
+  const files = await Promise.all(
+    ['clean-1.pdf', 'clean-2.pdf', 'clean-3.pdf'].map((name) =>
+      createPickedFile(runtime.services, `dev/certificates/acceptance/${name}`),
+    ),
+  );
+  importFiles(runtime, files);
+  await vi.waitFor(async () => expect(await readCertificateTexts(runtime)).not.toEqual([]), {
+    interval: 1,
+    timeout: 60_000,
+  });
+
+  await deleteAllData(runtime);
+  await drainImportQueue(runtime);
+
+  expect(getActivityTitles(runtime)).toEqual([]);
+  expect(await readCertificateTexts(runtime)).toEqual([]);
 });
 
 test('a backup restores in full afterwards', async () => {
