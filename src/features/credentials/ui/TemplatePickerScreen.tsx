@@ -79,7 +79,6 @@ export function TemplatePickerScreen() {
       footer={
         <Button
           label="Custom license"
-          icon="edit"
           variant={items.length === 0 ? 'primary' : 'tonal'}
           onPress={() => router.navigate('/credentials/new')}
         />

@@ -26,7 +26,7 @@ export function VerifyUrlForm({ initialUrl, onSubmit }: VerifyUrlFormProps) {
         error={isSubmitted ? result.error?.issues[0]?.message : undefined}
         onChangeText={setText}
       />
-      <Button label="Save and open" icon="externalLink" onPress={submitUrl} />
+      <Button label="Save and open" onPress={submitUrl} />
     </>
   );
 }
