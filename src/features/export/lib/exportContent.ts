@@ -48,6 +48,8 @@ export interface ExportContent {
   credentials: ExportedCredential[];
   /** Empty unless every credential is selected. */
   unlinkedActivities: ExportedActivity[];
+  /** Notes are private, so they leave only in an export of every credential and date. */
+  includesNotes: boolean;
 }
 
 export function loadExportSource(runtime: Runtime): ExportSource {
@@ -105,5 +107,6 @@ export function getExportContent(
       links.length === 0 &&
       dateRanges.some((dateRange) => isInDateRange(dateRange, completedOn)),
   );
-  return { today, period, credentials, unlinkedActivities };
+  const includesNotes = isEveryCredentialSelected && period.kind === 'allDates';
+  return { today, period, credentials, unlinkedActivities, includesNotes };
 }

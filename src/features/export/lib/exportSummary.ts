@@ -11,6 +11,7 @@ export interface ExportSummary {
   note: null | string;
   activityRowCount: number;
   cycleRowCount: number;
+  includesNotes: boolean;
 }
 
 const formatActivityCount = (count: number) => formatCount(count, 'activity', 'activities');
@@ -45,7 +46,7 @@ function describeTranscript({ credentials, period }: ExportContent, selectedCoun
 
 /** Says what the export of `content` will contain. `selectedCount` counts the chosen credentials. */
 export function getExportSummary(content: ExportContent, selectedCount: number): ExportSummary {
-  const { credentials, period, unlinkedActivities } = content;
+  const { credentials, includesNotes, period, unlinkedActivities } = content;
   const unlinkedCount = unlinkedActivities.length;
   const names =
     credentials.length === 1
@@ -60,5 +61,6 @@ export function getExportSummary(content: ExportContent, selectedCount: number):
         : `${formatActivityCount(unlinkedCount)} with no license will be in the CSV only.`,
     activityRowCount: credentials.reduce((sum, { links }) => sum + links.length, unlinkedCount),
     cycleRowCount: credentials.reduce((sum, { cycleTotals }) => sum + cycleTotals.length, 0),
+    includesNotes,
   };
 }

@@ -14,17 +14,17 @@ interface CsvSectionProps {
 }
 
 export function CsvSection({ isDisabled, isUnlocked, onExport, summary }: CsvSectionProps) {
-  const { activityRowCount, cycleRowCount } = summary;
+  const { activityRowCount, cycleRowCount, includesNotes } = summary;
   const accessory = isUnlocked ? 'share' : 'lock';
   return (
     <Section
       title="Spreadsheets"
-      footnote="To export all of your records, choose All dates and select every license."
+      footnote="To export all of your records and notes, choose All dates and select every license."
     >
       <ActionList>
         <ListRow
           title="Share activities CSV"
-          subtitle={`${formatCount(activityRowCount, 'row')}, with your notes`}
+          subtitle={`${formatCount(activityRowCount, 'row')}, ${includesNotes ? 'with' : 'without'} your notes`}
           icon="table"
           accessory={accessory}
           isDisabled={isDisabled || activityRowCount === 0}

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { openActivity } from '@/entities/activity/lib/openActivity';
 import { formatCount } from '@/shared/lib/formatCount';
 import { formatDate } from '@/shared/lib/formatDate';
 import { Banner } from '@/shared/ui/Banner';
@@ -45,10 +45,10 @@ export function OmittedCertificatesView({
 }: OmittedCertificatesViewProps) {
   const items = getOmittedActivities(certificates);
 
-  function openActivity(id: string) {
+  function discardAndOpenActivity(id: string) {
     // A new certificate would make this transcript stale, so it is discarded.
     onBack();
-    router.push(`/activities/${id}`);
+    openActivity(id);
   }
 
   return (
@@ -77,7 +77,7 @@ export function OmittedCertificatesView({
               subtitle={formatDate(activity.completedOn)}
               icon={REMEDIES[reason].icon}
               isEmphasized
-              onPress={() => openActivity(activity.id)}
+              onPress={() => discardAndOpenActivity(activity.id)}
             >
               <Text variant="caption" tone="warning">
                 {OMISSION_LABELS[reason]}. {REMEDIES[reason].text}

@@ -38,11 +38,19 @@ function createLinkRow(credential: Credential, link: ExportedLink): ActivityRow 
 }
 
 /** One row for each link, grouped by credential, then one for each unlinked activity. */
-export function formatActivitiesCsv({ credentials, unlinkedActivities }: ExportContent): string {
-  return formatCsv(ACTIVITY_CSV_HEADERS, [
+export function formatActivitiesCsv({
+  credentials,
+  includesNotes,
+  unlinkedActivities,
+}: ExportContent): string {
+  const rows = [
     ...credentials.flatMap(({ credential, links }) =>
       links.map((link) => createLinkRow(credential, link)),
     ),
     ...unlinkedActivities.map(createActivityRow),
-  ]);
+  ];
+  return formatCsv(
+    ACTIVITY_CSV_HEADERS,
+    includesNotes ? rows : rows.map(({ notes, ...row }) => row),
+  );
 }

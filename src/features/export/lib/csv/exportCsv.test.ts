@@ -82,6 +82,16 @@ describe('activities CSV', () => {
     expect(csv).not.toContain('TX700002');
   });
 
+  it('omits private notes when one credential is selected', async () => {
+    const runtime = await createTestRuntime();
+    const { floridaId } = addSampleActivities(runtime);
+    addActivity(runtime, { notes: 'Private note', links: createLinks(floridaId) });
+
+    const csv = formatActivitiesCsv(loadExportContent(runtime, { credentialIds: [floridaId] }));
+
+    expect(csv).not.toContain('Private note');
+  });
+
   it('includes both ends of a date range', async () => {
     const runtime = await createTestRuntime();
     addSampleActivities(runtime);
