@@ -19,6 +19,7 @@ it('counts an activity once however many credentials list it', async () => {
     note: '1 activity with no license will be in the CSV only.',
     activityRowCount: 8,
     cycleRowCount: 2,
+    includesNotes: true,
   });
 });
 
