@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { confirmDialog, expect, openApp, openTab, pickDate, reloadApp, test } from './support';
 import {
@@ -15,6 +15,13 @@ const FIRST_TITLE = 'Fluid and Electrolyte Balance in Adults';
 const EARNED_HOURS_TEXT = '71.75 h earned';
 
 const getTitleField = (page: Page) => page.getByRole('textbox', { name: 'Title' });
+
+async function swipeLeft(page: Page, row: Locator) {
+  await row.hover({ position: { x: 280, y: 30 } });
+  await page.mouse.down();
+  await page.mouse.move(40, ((await row.boundingBox())?.y ?? 0) + 30, { steps: 12 });
+  await page.mouse.up();
+}
 
 async function saveActivity(page: Page) {
   await getButton(page, 'Save activity').click();
@@ -96,6 +103,9 @@ test('undone items are dismissed, restored and saved in sequence', async ({ page
   await confirmDialog(page, 'Undo all');
 
   await getButton(page, `Dismiss ${FIRST_TITLE}`).click();
+  await expect(getButton(page, FIRST_TITLE)).toBeHidden();
+  await getButton(page, /^Undo$/).click();
+  await swipeLeft(page, getButton(page, FIRST_TITLE));
   await expect(getButton(page, FIRST_TITLE)).toBeHidden();
   await getButton(page, /^Undo$/).click();
   await getButton(page, FIRST_TITLE).click();
