@@ -1,6 +1,14 @@
-import { canRenew, type CycleDates, getCycleStart } from '@/entities/credential/lib/cycleDates';
+import {
+  canRenew,
+  type CycleDates,
+  getCycleEnd,
+  getCycleStart,
+  getNextCycleDates,
+} from '@/entities/credential/lib/cycleDates';
 import type { Credential, Cycle, CycleRules } from '@/entities/credential/model';
 import { pickCycleRules } from '@/entities/credential/service';
+import { getProgress } from '@/entities/progress/lib/progress';
+import type { CredentialTotals, Progress } from '@/entities/progress/model';
 import type { Template } from '@/entities/template/model';
 import { type CalendarDate, countDaysBetween } from '@/shared/lib/calendarDate';
 import { formatShortMonthYear } from '@/shared/lib/formatDate';
@@ -8,6 +16,7 @@ import { formatShortMonthYear } from '@/shared/lib/formatDate';
 import type { CycleNeighbors } from './cycleSchema';
 
 const RENEWAL_DUE_DAYS = 90;
+const ENDED_CYCLE_NOTICE_DAYS = 90;
 
 /** `cycleIndex` may be that of a cycle that does not exist yet. */
 export function getCycleNeighbors({ cycles }: Credential, cycleIndex: number): CycleNeighbors {
@@ -36,16 +45,51 @@ export function isRenewalDue(credential: Credential, today: CalendarDate): boole
   );
 }
 
-/** Returns the template's cycle length while the stored start is still the one derived from it. */
+/** Returns the previous cycle if it recently ended with a deficit and `progress` is its renewal. */
+export function findRecentShortCycle(
+  totals: CredentialTotals,
+  { cycle, today }: Progress,
+): null | Progress {
+  if (cycle.cycleIndex <= 0) {
+    return null;
+  }
+  const previousProgress = getProgress(totals, today, cycle.cycleIndex - 1);
+  const daysSinceEnd = countDaysBetween(previousProgress.cycle.cycleEnd, today);
+  const isRecent = daysSinceEnd > 0 && daysSinceEnd <= ENDED_CYCLE_NOTICE_DAYS;
+  return isRecent && previousProgress.deficitHours > 0 ? previousProgress : null;
+}
+
+/**
+ * A course card, such as BLS, expires at the end of the month that is `cycleMonths` after its issue
+ * date. Its first cycle needs one more month to contain that date.
+ */
+export function getFirstCycleMonths({
+  categoryMinimums,
+  cycleMonths,
+  requiredHours,
+}: Template): number {
+  const isCourseCard = requiredHours === 0 && categoryMinimums.length > 0;
+  return isCourseCard ? cycleMonths + 1 : cycleMonths;
+}
+
+/** Returns the first cycle's length while the stored start is still the one derived from it. */
 export function getDerivedCycleMonths(
   { cycleEnd, cycles, cycleStart }: Credential,
   template: null | Template,
 ): null | number {
-  const isDerived =
-    template !== null &&
-    cycles.length === 1 &&
-    getCycleStart(cycleEnd, template.cycleMonths) === cycleStart;
-  return isDerived ? template.cycleMonths : null;
+  if (template === null || cycles.length > 1) {
+    return null;
+  }
+  const monthCount = getFirstCycleMonths(template);
+  return getCycleStart(cycleEnd, monthCount) === cycleStart ? monthCount : null;
+}
+
+/** The extra month of a course card's first cycle is not repeated. */
+export function getRenewalDates(credential: Credential, template: null | Template): CycleDates {
+  const dates = getNextCycleDates(credential);
+  return template && getDerivedCycleMonths(credential, template) !== null
+    ? { ...dates, cycleEnd: getCycleEnd(dates.cycleStart, template.cycleMonths) }
+    : dates;
 }
 
 /** "2-year cycle", "25-month cycle" */

@@ -6,6 +6,7 @@ import { requestReminderPermission } from '@/features/reminders/lib/reminderSche
 import { logError } from '@/shared/lib/logError';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 
+import { getFirstCycleMonths } from '../lib/cycles';
 import { createTemplateFormValues, EMPTY_FORM_VALUES } from '../lib/formValues';
 import { CredentialForm } from './form/CredentialForm';
 
@@ -21,7 +22,7 @@ export function NewCredentialScreen() {
       title="Add license"
       submitLabel="Save license"
       template={template}
-      cycleMonths={template?.cycleMonths ?? DEFAULT_CYCLE_MONTHS}
+      cycleMonths={template ? getFirstCycleMonths(template) : DEFAULT_CYCLE_MONTHS}
       initialValues={template ? createTemplateFormValues(template) : EMPTY_FORM_VALUES}
       onSave={(fields) => {
         const id = runtime.store.write((transaction) =>

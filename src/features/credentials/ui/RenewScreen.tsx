@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { canRenew, getNextCycleDates } from '@/entities/credential/lib/cycleDates';
+import { canRenew } from '@/entities/credential/lib/cycleDates';
 import { deleteCycle, renewCredential } from '@/entities/credential/service';
 import { getProgress } from '@/entities/progress/lib/progress';
+import { findTemplate } from '@/entities/template/service';
 import { FormNote } from '@/features/activities/ui/form/FormNote';
 import { formatDate } from '@/shared/lib/formatDate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
@@ -11,7 +12,7 @@ import { Banner } from '@/shared/ui/Banner';
 import { NotFoundScreen } from '@/shared/ui/screens/NotFoundScreen';
 import { showUndoToast } from '@/shared/ui/toast/writeWithUndo';
 
-import { copyCycleRules, getCycleNeighbors } from '../lib/cycles';
+import { copyCycleRules, getCycleNeighbors, getRenewalDates } from '../lib/cycles';
 import { getRenewalNotice } from '../lib/detailText';
 import { returnToDetail } from '../lib/returnToDetail';
 import { useRouteCredential } from '../lib/useRouteCredential';
@@ -26,7 +27,7 @@ export function RenewScreen() {
     return <NotFoundScreen />;
   }
   const { credential } = totals;
-  const { cycleIndex, cycleStart, id, name } = credential;
+  const { cycleIndex, cycleStart, id, name, templateId } = credential;
   if (!canRenew(credential, today)) {
     return (
       <NotFoundScreen
@@ -41,7 +42,10 @@ export function RenewScreen() {
     <CycleForm
       title="Renew cycle"
       submitLabel="Renew"
-      initialRules={copyCycleRules(credential, getNextCycleDates(credential))}
+      initialRules={copyCycleRules(
+        credential,
+        getRenewalDates(credential, findTemplate(templateId)),
+      )}
       neighbors={getCycleNeighbors(credential, cycleIndex + 1)}
       onSave={(rules) => {
         const nextIndex = store.write((transaction) => renewCredential(transaction, id, rules));

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { ActivityRow } from '@/entities/activity/ui/ActivityRow';
-import type { Progress } from '@/entities/progress/model';
+import type { CredentialTotals, Progress } from '@/entities/progress/model';
 import { CouldCountOffer } from '@/entities/progress/ui/CouldCountOffer';
 import { findTemplate } from '@/entities/template/service';
 import { FormNote } from '@/features/activities/ui/form/FormNote';
@@ -32,6 +32,7 @@ import { DeficitCard } from './DeficitCard';
 import { LifecycleBanner } from './LifecycleBanner';
 import { ProgressSummary } from './ProgressSummary';
 import { RequirementSections } from './RequirementSections';
+import { ShortCycleBanner } from './ShortCycleBanner';
 import { VerificationRow } from './VerificationRow';
 
 const ESTIMATED_ROW_HEIGHT = 72;
@@ -68,7 +69,7 @@ function ActivityItemView({ item, onExpand }: ActivityItemViewProps) {
   }
 }
 
-export function DetailList({ progress }: { progress: Progress }) {
+export function DetailList({ progress, totals }: { progress: Progress; totals: CredentialTotals }) {
   const { credential, cycle, deficitHours } = progress;
   const [expandedNames, setExpandedNames] = useState<SectionName[]>([]);
   const activities = useRecordQuery((database) => selectLinkedActivities(database, credential.id));
@@ -92,6 +93,7 @@ export function DetailList({ progress }: { progress: Progress }) {
         <View style={styles.stack}>
           <ProgressSummary progress={progress} />
           <LifecycleBanner progress={progress} />
+          <ShortCycleBanner totals={totals} progress={progress} />
           <DeficitCard progress={progress} />
           {deficitHours > 0 && offer}
           <VerificationRow credential={credential} />
