@@ -3,9 +3,9 @@ import { getCertificateFileQueue } from '@/entities/certificate/service';
 import { readVerifiedFile } from '@/features/sync/lib/certificateFiles';
 import { selectRecordSet } from '@/features/sync/lib/recordStorage';
 import { encodeSnapshot } from '@/features/sync/lib/snapshot';
+import { EXPORT_DIRECTORY } from '@/shared/lib/exportDirectory';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 
-import { BACKUP_DIRECTORY } from './backupFiles';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -15,6 +15,9 @@ import {
   SNAPSHOT_ENTRY_NAME,
 } from './backupFormat';
 import { createZipWriter } from './zipWriter';
+
+/** Holds at most one backup. */
+const BACKUP_DIRECTORY = `${EXPORT_DIRECTORY}/backup`;
 
 export interface WrittenBackup {
   uri: string;

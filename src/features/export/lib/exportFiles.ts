@@ -1,13 +1,9 @@
+import { EXPORT_DIRECTORY, toFileNamePart } from '@/shared/lib/exportDirectory';
 import { collapseWhitespace } from '@/shared/lib/normalizeText';
 import type { Services } from '@/shared/services/services';
 import type { SharedFile } from '@/shared/services/shareSheet';
 
 import type { ExportContent } from './exportContent';
-
-const EXPORT_DIRECTORY = 'exports';
-/** File systems allow 255 bytes, and a code point takes up to 4. */
-const MAX_NAME_CODE_POINT_COUNT = 48;
-const UNSAFE_NAME_CHARACTERS = /[^\p{L}\p{M}\p{N}()&-]/gu;
 
 const FILE_FORMATS = {
   transcript: { title: 'CE transcript', extension: 'pdf', mimeType: 'application/pdf' },
@@ -21,10 +17,7 @@ export type ExportFormat = keyof typeof FILE_FORMATS;
 function createFileName(format: ExportFormat, { credentials, today }: ExportContent): string {
   const { title, extension } = FILE_FORMATS[format];
   const name = credentials.length === 1 ? (credentials[0]?.credential.name ?? '') : '';
-  const safeName = [...name.replace(UNSAFE_NAME_CHARACTERS, ' ')]
-    .slice(0, MAX_NAME_CODE_POINT_COUNT)
-    .join('');
-  return collapseWhitespace(`${title} ${safeName} ${today}.${extension}`);
+  return collapseWhitespace(`${title} ${toFileNamePart(name)} ${today}.${extension}`);
 }
 
 export async function writeExportFile(

@@ -69,7 +69,7 @@ test('files, caches, preferences, notifications and widget data are deleted', as
   await deleteAllData(runtime);
 
   expect(await readCertificateTexts(runtime)).toEqual([]);
-  expect(await fileStore.cache.listFiles('backup')).toEqual([]);
+  expect(await fileStore.cache.listFiles('exports/backup')).toEqual([]);
   expect(notifier.getScheduledNotifications()).toEqual([]);
   expect(widgetPublisher.getTimeline()).toEqual([]);
   for (const settings of [runtime, await relaunchRuntime(runtime.services)].map(getSettings)) {
