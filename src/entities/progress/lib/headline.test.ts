@@ -67,6 +67,20 @@ describe('getHeadline', () => {
     });
   });
 
+  it('names an owed minimum under "All on track"', () => {
+    const hoursByCategory = { ...FLORIDA_COMPLETE, general: 18.5, 'medical-errors': 0 };
+    expect(getHeadlineOf(floridaCredential, '2027-01-10', hoursByCategory).detail).toBe(
+      'Next renewal: Apr 30, 2027. Florida RN: 2 h of Medical errors still needed.',
+    );
+  });
+
+  it('names an annual minimum that falls due soon under "All on track"', () => {
+    const credential = createCredentialDraft({ annualMinimumHours: 5, carriedInHours: 15 });
+    expect(getHeadlineOf(credential, '2028-01-01').detail).toBe(
+      'Next renewal: Jan 15, 2029. Two-year license: 5 h due by Jan 15.',
+    );
+  });
+
   it('says what monthly rate closes a gap', () => {
     expect(getHeadlineOf(twoYearCredential, '2028-01-16', { general: 12 }).detail).toBe(
       '18 h to go in 365 days. 1.5 h a month gets you there.',

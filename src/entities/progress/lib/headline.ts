@@ -1,4 +1,5 @@
 import { getCategoryName } from '@/entities/category/lib/categoryName';
+import { countDaysBetween } from '@/shared/lib/calendarDate';
 import { formatCount } from '@/shared/lib/formatCount';
 import { formatDate, formatNearDate } from '@/shared/lib/formatDate';
 import { formatHours } from '@/shared/lib/hours';
@@ -121,19 +122,36 @@ function createMissedYearHeadline(progress: Progress): Headline | null {
   );
 }
 
-function createOnTrackHeadline({ credential, cycle }: Progress): Headline {
+/** Being on pace must not hide a minimum that general hours cannot meet, or that falls due soon. */
+function describeOpenMinimum(progress: Progress): null | string {
+  const { credential, status, today, years } = progress;
+  const dueYear = years.find(
+    ({ deficitHours, endDate }) =>
+      deficitHours > 0 && countDaysBetween(today, endDate) <= RENEWAL_WINDOW_DAYS,
+  );
+  if (dueYear) {
+    return `${credential.name}: ${formatHours(dueYear.deficitHours)} due by ${formatNearDate(dueYear.endDate, today)}.`;
+  }
+  return status === 'minimumOwed' ? `${credential.name}: ${describeDeficit(progress)}.` : null;
+}
+
+function createOnTrackHeadline(
+  { credential, cycle }: Progress,
+  progressList: Progress[],
+): Headline {
+  const openMinimum = progressList.map(describeOpenMinimum).find((text) => text !== null);
   return {
     kind: 'onTrack',
     tone: 'accent',
     credentialId: credential.id,
     subject: credential.name,
     title: 'All on track',
-    detail: `Next renewal: ${formatDate(cycle.cycleEnd)}.`,
+    detail: `Next renewal: ${formatDate(cycle.cycleEnd)}. ${openMinimum ?? ''}`.trim(),
   };
 }
 
 /** In priority order. Each rule returns null for a credential that it does not apply to. */
-const HEADLINE_RULES: ((progress: Progress) => Headline | null)[] = [
+const HEADLINE_RULES: ((progress: Progress, progressList: Progress[]) => Headline | null)[] = [
   (progress) =>
     progress.status === 'overdue' || progress.status === 'expired'
       ? createOverdueHeadline(progress)
@@ -153,7 +171,7 @@ const HEADLINE_RULES: ((progress: Progress) => Headline | null)[] = [
 export function getHeadline(progressList: Progress[]): Headline | null {
   for (const applyRule of HEADLINE_RULES) {
     for (const progress of progressList) {
-      const headline = applyRule(progress);
+      const headline = applyRule(progress, progressList);
       if (headline) {
         return headline;
       }
