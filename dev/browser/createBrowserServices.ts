@@ -55,7 +55,6 @@ export function createBrowserServices(database: Database) {
     preferenceStore: browserPreferenceStore,
     shareSheet: browserShareSheet,
     syncStore: createFakeSyncStore({
-      deviceId: 'preview',
       fileStore,
       networkMonitor,
       remoteDirectory: createBlobDirectory(createIndexedDbStorage('remote')),

@@ -10,8 +10,6 @@ export const SYNC_DIRECTORY = 'sync';
 interface FakeSyncStoreOptions extends Pick<Services, 'fileStore' | 'networkMonitor'> {
   /** The cloud storage. Devices that sync with each other share it. */
   remoteDirectory: AppDirectory;
-  /** Unused: file names derive from their content. */
-  deviceId?: string;
 }
 
 export interface FakeSyncStore extends SyncStore {

@@ -46,7 +46,6 @@ export async function startPhoneEnvironment(): Promise<DevEnvironment> {
     billing: createFakeBilling(deviceServices),
     syncStore: createFakeSyncStore({
       ...deviceServices,
-      deviceId: 'phone',
       remoteDirectory: deviceServices.fileStore.documents,
     }),
   };

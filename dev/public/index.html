@@ -40,6 +40,25 @@
           contain: strict;
         }
       }
+      /* Gives react-native-web's switch (a track, a thumb and an input) the shape of the phone's. */
+      div:has(> input[role='switch']) {
+        width: 48px !important;
+        height: 28px !important;
+
+        > div:nth-child(1) {
+          height: 100% !important;
+          border-radius: 14px !important;
+        }
+        > div:nth-child(2) {
+          width: 24px !important;
+          height: 24px !important;
+          margin: 2px !important;
+          background-color: #fff !important;
+        }
+        &:has(> input:checked) > div:nth-child(2) {
+          margin-left: -26px !important;
+        }
+      }
       [data-scaled-text] {
         font-size: var(--scaled-font-size) !important;
         line-height: var(--scaled-line-height) !important;

@@ -61,7 +61,6 @@ async function createDefaultServices(overrides: TestServiceOverrides) {
     shareSheet: createFakeShareSheet(),
     syncStore: createFakeSyncStore({
       ...dependencies,
-      deviceId: nodeCryptography.createUuid(),
       remoteDirectory: overrides.remoteDirectory ?? createRemoteDirectory(),
     }),
     textSize: createFakeTextSize(),
