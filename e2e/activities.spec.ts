@@ -4,6 +4,11 @@ import { readFile, writeFile } from 'node:fs/promises';
 import {
   confirmDialog,
   expect,
+  getButton,
+  getCheckbox,
+  getHeading,
+  getInput,
+  getRing,
   openApp,
   openTab,
   pickDate,
@@ -12,10 +17,12 @@ import {
   reloadApp,
   test,
 } from './support';
-
-const getButton = (page: Page, name: RegExp | string) => page.getByRole('button', { name });
-const getInput = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const getCheckbox = (page: Page, name: string) => page.getByRole('checkbox', { name });
+import {
+  addFloridaCredential,
+  addTexasCredential,
+  FLORIDA_TEMPLATE,
+  TEXAS_TEMPLATE,
+} from './support/credentials';
 
 async function saveNewActivity(page: Page, title: string, hours: string) {
   await getInput(page, 'Title').fill(title);
@@ -29,19 +36,20 @@ async function openManualEntry(page: Page) {
 }
 
 test('acceptance 3: one activity, two credentials', async ({ page }) => {
-  await openApp(page, { scenario: 'sample' });
-  await expect(getButton(page, '65.25 h earned this cycle')).toBeVisible();
-  await expect(getButton(page, 'Florida RN: 16 of 24 h')).toBeVisible();
-  await expect(getButton(page, 'Texas RN: 21.25 of 20 h')).toBeVisible();
+  await openApp(page);
+  await addFloridaCredential(page);
+  await addTexasCredential(page);
+  await expect(getButton(page, '0 h earned this cycle')).toBeVisible();
 
   await openManualEntry(page);
-  await getCheckbox(page, 'Family NP certification').click();
+  await expect(getCheckbox(page, FLORIDA_TEMPLATE)).toBeChecked();
+  await expect(getCheckbox(page, TEXAS_TEMPLATE)).toBeChecked();
   await saveNewActivity(page, 'Stroke Care', '3');
   await getButton(page, 'Back').click();
 
-  await expect(getButton(page, 'Florida RN: 19 of 24 h')).toBeVisible();
-  await expect(getButton(page, 'Texas RN: 24.25 of 20 h')).toBeVisible();
-  await expect(getButton(page, '68.25 h earned this cycle')).toBeVisible();
+  await expect(getRing(page, `${FLORIDA_TEMPLATE}: 3 of 24 h`)).toBeVisible();
+  await expect(getRing(page, `${TEXAS_TEMPLATE}: 3 of 20 h`)).toBeVisible();
+  await expect(getButton(page, '3 h earned this cycle')).toBeVisible();
 });
 
 test('an activity is added, edited, deleted and restored with Undo', async ({ page }) => {
@@ -82,7 +90,7 @@ test('a deep link prefills the form from a cold start and saves nothing', async 
 
   await getButton(page, 'Close').click();
   await openTab(page, 'Activities');
-  await expect(page.getByRole('heading', { name: 'No CE yet' })).toBeVisible();
+  await expect(getHeading(page, 'No CE yet')).toBeVisible();
 });
 
 test('the 21st activity keeps its draft and its file through the Paywall', async ({ page }) => {
@@ -92,7 +100,7 @@ test('the 21st activity keeps its draft and its file through the Paywall', async
   await writeFile(csvPath, ['Title,Date,Hours', ...rows].join('\n'));
   await pickFiles(page, getButton(page, 'Choose a CSV file'), [csvPath]);
   await getButton(page, 'Import 20').click();
-  await expect(page.getByRole('heading', { name: 'June 2026' })).toBeVisible();
+  await expect(getHeading(page, 'June 2026')).toBeVisible();
 
   await reloadApp(page, '/activities/new');
   await getButton(page, 'Attach the certificate').click();
@@ -104,7 +112,7 @@ test('the 21st activity keeps its draft and its file through the Paywall', async
   await expect(getInput(page, 'Title')).toHaveValue('Stroke Care');
   await getButton(page, 'Save activity').click();
 
-  await expect(page.getByRole('heading', { name: 'Stroke Care' })).toBeVisible();
+  await expect(getHeading(page, 'Stroke Care')).toBeVisible();
   await expect(getButton(page, 'View certificate')).toBeVisible();
 });
 

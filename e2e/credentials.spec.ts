@@ -1,19 +1,28 @@
 import type { Page } from '@playwright/test';
 
-import { confirmDialog, expect, openApp, pickDate, reloadApp, test } from './support';
 import {
-  addCredentialFromTemplate,
+  confirmDialog,
+  expect,
+  getButton,
+  getCheckbox,
+  getHeading,
+  getInput,
+  getRing,
+  openApp,
+  pickDate,
+  reloadApp,
+  test,
+} from './support';
+import {
+  addFloridaCredential,
+  addTexasCredential,
+  FLORIDA_TEMPLATE,
   MOCK_LOOKUP_URL,
   mockLookupPage,
   openSampleCredential,
   openTemplateForm,
   saveWithExpiryDate,
 } from './support/credentials';
-
-const FLORIDA_TEMPLATE = 'Florida Registered Nurse (RN)';
-
-const getButton = (page: Page, name: RegExp | string) => page.getByRole('button', { name });
-const getRing = (page: Page, name: string) => page.getByRole('img', { name });
 
 test('acceptance 1: template prefill', async ({ page }) => {
   await openApp(page);
@@ -28,15 +37,16 @@ test('acceptance 1: template prefill', async ({ page }) => {
   await expect(page.getByText('May 1, 2025 – Apr 30, 2027 · 110 days left')).toBeVisible();
 
   await getButton(page, 'Back').click();
-  await expect(page.getByRole('heading', { name: 'Licenses' })).toBeVisible();
+  await expect(getHeading(page, 'Licenses')).toBeVisible();
   await reloadApp(page);
-  await expect(getRing(page, `${FLORIDA_TEMPLATE}: 0 of 24 h`)).toHaveCount(1);
+  await expect(getRing(page, `${FLORIDA_TEMPLATE}: 0 of 24 h`)).toBeVisible();
+  await expect(getRing(page, / of \d+ h/)).toHaveCount(1);
 });
 
 test('acceptance 6: free credential limit', async ({ page }) => {
   await openApp(page, { tier: 'free' });
-  await addCredentialFromTemplate(page, 'FL nurse', FLORIDA_TEMPLATE, '2027-04-30');
-  await addCredentialFromTemplate(page, 'texas rn', 'Texas Registered Nurse', '2027-12-31');
+  await addFloridaCredential(page);
+  await addTexasCredential(page);
 
   await openTemplateForm(page, 'bls', 'Basic Life Support');
   await saveWithExpiryDate(page, '2027-06-30');
@@ -50,7 +60,7 @@ test('acceptance 10: registry check', async ({ page }) => {
   await mockLookupPage(page);
   await openSampleCredential(page, 'Family NP certification');
   await getButton(page, 'Verify').click();
-  await page.getByRole('textbox', { name: 'Lookup address' }).fill('board.example/lookup');
+  await getInput(page, 'Lookup address').fill('board.example/lookup');
   const [lookupPage] = await Promise.all([
     page.context().waitForEvent('page'),
     getButton(page, 'Save and open').click(),
@@ -80,12 +90,12 @@ test('a renewal can be undone, and keeps the old cycle in the selector', async (
   await expect(getRing(page, 'Florida RN: 16 of 24 h, 8 h short')).toBeVisible();
 
   await renewCycle();
-  await getButton(page, 'cycle May 2027 – Apr 2029').click();
+  await getButton(page, /cycle May 2027 – Apr 2029/).click();
   await page.getByRole('radio', { name: 'May 2025 – Apr 2027' }).click();
   await expect(page.getByText('Ended 8 h short on Apr 30, 2027')).toBeVisible();
 
   await getButton(page, 'Back').click();
-  await expect(page.getByRole('heading', { name: 'Licenses' })).toBeVisible();
+  await expect(getHeading(page, 'Licenses')).toBeVisible();
 });
 
 test('an earlier cycle offers its unlinked activities, and can be removed', async ({ page }) => {
@@ -95,7 +105,7 @@ test('an earlier cycle offers its unlinked activities, and can be removed', asyn
   await expect(page.getByText('May 1, 2023 – Apr 30, 2025')).toBeVisible();
 
   await getButton(page, '2 activities (42 h) could count').click();
-  await page.getByRole('checkbox', { name: 'Women’s Health Review' }).click();
+  await getCheckbox(page, 'Women’s Health Review').click();
   await getButton(page, 'Count it').click();
   await expect(getRing(page, 'Florida RN: 22 of 24 h')).toBeVisible();
 
@@ -121,7 +131,7 @@ test('undoing a deletion restores the credential with its hours', async ({ page 
   await openSampleCredential(page, 'Florida RN');
   await getButton(page, 'Delete license').click();
   await confirmDialog(page, 'Delete');
-  await expect(page.getByRole('heading', { name: 'Licenses' })).toBeVisible();
+  await expect(getHeading(page, 'Licenses')).toBeVisible();
   await expect(getRing(page, 'Florida RN')).toHaveCount(0);
 
   await getButton(page, 'Undo').click();

@@ -1,18 +1,18 @@
-import { expect, openApp, pickFiles, test } from './support';
+import type { Page } from '@playwright/test';
 
-async function chooseSpreadsheet(page, fileName, options = {}) {
-  await openApp(page, { route: '/csv-import', ...options });
-  await pickFiles(page, page.getByRole('button', { name: 'Choose a CSV file' }), [
-    `../spreadsheets/${fileName}`,
-  ]);
+import { expect, getButton, openApp, pickFiles, test } from './support';
+
+async function chooseSpreadsheet(page: Page, fileName: string) {
+  await openApp(page, { route: '/csv-import' });
+  await pickFiles(page, getButton(page, 'Choose a CSV file'), [`../spreadsheets/${fileName}`]);
 }
 
 test('a spreadsheet is imported on the free tier', async ({ page }) => {
   await chooseSpreadsheet(page, 'teacher-log.csv');
 
-  await page.getByRole('button', { name: 'Import 4 activities' }).click();
+  await getButton(page, 'Import 4 activities').click();
 
-  await expect(page.getByRole('button', { name: /Reading Fluency, Grades 3–5/ })).toBeVisible();
+  await expect(getButton(page, /Reading Fluency, Grades 3–5/)).toBeVisible();
 });
 
 test('an ambiguous spreadsheet asks once and lists its bad row', async ({ page }) => {
@@ -34,11 +34,11 @@ test('a spreadsheet past the free limit survives the Paywall', async ({ page }) 
   };
   page.on('filechooser', (fileChooser) => fileChooser.setFiles(file));
   await openApp(page, { route: '/csv-import' });
-  await page.getByRole('button', { name: 'Choose a CSV file' }).click();
-  const importButton = page.getByRole('button', { name: 'Import 21 activities' });
+  await getButton(page, 'Choose a CSV file').click();
+  const importButton = getButton(page, 'Import 21 activities');
 
   await importButton.click();
-  await page.getByRole('button', { name: 'Start free trial' }).click();
+  await getButton(page, 'Start free trial').click();
   await importButton.click();
 
   await expect(page.getByText('Imported 21 activities')).toBeVisible();

@@ -6,7 +6,15 @@ import { parse } from 'papaparse';
 import { createNodeDocumentReader } from '../dev/documentReader/nodeDocumentReader';
 import { SAMPLE_ACTIVITIES, SAMPLE_CREDENTIALS } from '../dev/sampleData/sampleRecords';
 import { readLuminances, readPageTexts } from '../dev/testing/pdfInspection';
-import { expect, openApp, receiveSharedFile, reloadApp, test } from './support';
+import {
+  expect,
+  getButton,
+  getCheckbox,
+  openApp,
+  receiveSharedFile,
+  reloadApp,
+  test,
+} from './support';
 import { deleteStoredPhotos, getTranscriptButton, pausePrinting } from './support/export';
 
 const getNameField = (page: Page) => page.getByLabel('Name on transcript');
@@ -40,10 +48,7 @@ test('acceptance 8: PDF transcript', async ({ page }) => {
 test('acceptance 9: CSV export', async ({ page }) => {
   await openApp(page, { route: '/export', scenario: 'sample' });
 
-  const download = await receiveSharedFile(
-    page,
-    page.getByRole('button', { name: 'Share activities CSV' }),
-  );
+  const download = await receiveSharedFile(page, getButton(page, 'Share activities CSV'));
 
   const csv = await readFile(await download.path(), 'utf8');
   const { data } = parse<Record<string, string>>(csv, { header: true, skipEmptyLines: true });
@@ -56,15 +61,12 @@ test('acceptance 9: CSV export', async ({ page }) => {
 test('the choices survive the Paywall, and the name survives a restart', async ({ page }) => {
   await openApp(page, { route: '/export', scenario: 'sample', tier: 'free' });
   await getNameField(page).fill('Linh Tran');
-  await page.getByRole('checkbox', { name: 'Texas RN' }).click();
-  await page.getByRole('checkbox', { name: 'Family NP' }).click();
+  await getCheckbox(page, 'Texas RN').click();
+  await getCheckbox(page, 'Family NP').click();
 
   await getTranscriptButton(page).click();
-  await page.getByRole('button', { name: 'Start free trial' }).click();
-  const download = await receiveSharedFile(
-    page,
-    page.getByRole('button', { name: 'Share licenses CSV' }),
-  );
+  await getButton(page, 'Start free trial').click();
+  const download = await receiveSharedFile(page, getButton(page, 'Share licenses CSV'));
 
   expect(download.suggestedFilename()).toBe('Licenses Florida RN 2027-01-10.csv');
   await reloadApp(page, '/export');
@@ -81,11 +83,11 @@ test('a cancelled export shares nothing, and a missing certificate is named firs
   page.on('download', () => (downloadCount += 1));
 
   await getTranscriptButton(page).click();
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await getButton(page, 'Cancel').click();
   resumePrinting();
   await getTranscriptButton(page).click();
 
   await expect(page.getByText('Negative-Pressure Wound Therapy at the Bedside')).toBeVisible();
-  await receiveSharedFile(page, page.getByRole('button', { name: 'Share anyway' }));
+  await receiveSharedFile(page, getButton(page, 'Share anyway'));
   expect(downloadCount).toBe(1);
 });

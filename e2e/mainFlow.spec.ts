@@ -1,18 +1,16 @@
-import { expect, openApp, reloadApp, test } from './support';
-import { addCredentialFromTemplate } from './support/credentials';
-import { getButton, importCertificates } from './support/imports';
-
-const TEMPLATE_NAME = 'Florida Registered Nurse (RN)';
+import { expect, getButton, getCheckbox, getRing, openApp, reloadApp, test } from './support';
+import { addFloridaCredential, FLORIDA_TEMPLATE } from './support/credentials';
+import { importCertificates } from './support/imports';
 
 test('a new user adds a license, imports a PDF and keeps the hours after a reload', async ({
   page,
 }) => {
-  const ring = page.getByRole('img', { name: `${TEMPLATE_NAME}: 3 of 24 h` });
+  const ring = getRing(page, `${FLORIDA_TEMPLATE}: 3 of 24 h`);
   await openApp(page, { tier: 'free' });
-  await addCredentialFromTemplate(page, 'florida rn', TEMPLATE_NAME, '2027-04-30');
+  await addFloridaCredential(page);
 
   await importCertificates(page, ['clean-1.pdf']);
-  await expect(page.getByRole('checkbox', { name: TEMPLATE_NAME })).toBeChecked();
+  await expect(getCheckbox(page, FLORIDA_TEMPLATE)).toBeChecked();
   await getButton(page, 'Save activity').click();
   await getButton(page, 'Back').click();
   await expect(ring).toBeVisible();

@@ -1,9 +1,9 @@
-import { expect, openApp, openTab, reloadApp, setDevOption, test } from './support';
+import { expect, getButton, openApp, openTab, reloadApp, setDevOption, test } from './support';
 
 test('a purchase is cached, so Pro works offline', async ({ page }) => {
   await openApp(page, { route: '/paywall' });
   await page.getByRole('radio', { name: /Lifetime/ }).click();
-  await page.getByRole('button', { name: 'Buy for $69.99' }).click();
+  await getButton(page, 'Buy for $69.99').click();
   await expect(page.getByText('Welcome to Perennial Pro.')).toBeVisible();
 
   await setDevOption(page, 'Network', 'Offline');
@@ -21,7 +21,7 @@ for (const [billing, expectedMessage] of [
   test(`a ${billing} purchase stays on the Paywall and says why`, async ({ page }) => {
     await openApp(page, { route: '/paywall', billing });
 
-    await page.getByRole('button', { name: 'Start free trial' }).click();
+    await getButton(page, 'Start free trial').click();
 
     await expect(page.getByText(expectedMessage)).toBeVisible();
     await expect(page).toHaveURL(/paywall/);
@@ -33,7 +33,7 @@ test('the plans load after an outage', async ({ page }) => {
   await expect(page.getByText('The store can’t be reached')).toBeVisible();
 
   await setDevOption(page, 'Network', 'Online');
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await getButton(page, 'Try again').click();
 
   await expect(page.getByRole('radio', { name: /Yearly.*\$29\.99/ })).toBeChecked();
 });

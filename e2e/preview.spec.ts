@@ -1,4 +1,14 @@
-import { expect, openApp, openTab, reloadApp, setDevOption, setToday, test } from './support';
+import {
+  expect,
+  getButton,
+  getInput,
+  openApp,
+  openTab,
+  reloadApp,
+  setDevOption,
+  setToday,
+  test,
+} from './support';
 
 test('a tab opens its route', async ({ page }) => {
   await openApp(page);
@@ -15,7 +25,7 @@ test('dev menu settings persist across a reload', async ({ page }) => {
 
   await reloadApp(page);
 
-  await page.getByRole('button', { name: 'Open dev menu' }).click();
+  await getButton(page, 'Open dev menu').click();
   await expect(page.getByRole('radio', { name: 'Offline' })).toBeChecked();
-  await expect(page.getByRole('textbox', { name: 'Today' })).toHaveValue('2027-03-01');
+  await expect(getInput(page, 'Today')).toHaveValue('2027-03-01');
 });

@@ -2,6 +2,11 @@ import type { Page } from '@playwright/test';
 
 import {
   expect,
+  getButton,
+  getCheckbox,
+  getHeading,
+  getInput,
+  getRing,
   getScheduledNotifications,
   openApp,
   reloadApp,
@@ -15,9 +20,6 @@ const SAMPLE_OPTIONS = {
   scenario: 'sample',
   notifications: 'granted',
 } as const;
-
-const getButton = (page: Page, name: RegExp | string) => page.getByRole('button', { name });
-const getInput = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 async function listReminders(page: Page, text: string): Promise<string[]> {
   return (await getScheduledNotifications(page)).filter((label) => label.includes(text));
@@ -43,11 +45,15 @@ test('acceptance 7: pace reminder suppression', async ({ page }) => {
   await getInput(page, 'Hours').fill('20');
   await getButton(page, 'Save activity').click();
 
+  await expect(getHeading(page, 'Annual conference')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getRing(page, 'Two-year license: 20 of 30 h, On track')).toBeVisible();
   // Only the three deadline reminders remain.
   await expect
     .poll(() => listReminderDates(page, 'Two-year license'))
     .toEqual(['2028-10-17', '2028-12-16', '2029-01-08']);
 
+  await getButton(page, /Annual conference/).click();
   await getButton(page, 'Edit').click();
   await getInput(page, 'Hours').fill('5');
   await getButton(page, 'Save changes').click();
@@ -82,7 +88,7 @@ test('the switches and offsets change the schedule and persist across a reload',
   await openApp(page, SAMPLE_OPTIONS);
 
   await page.getByRole('switch', { name: 'Pace reminder for Florida RN' }).click();
-  await page.getByRole('checkbox', { name: '90 days before' }).click();
+  await getCheckbox(page, '90 days before').click();
 
   await expect(page.getByText('Next: Mar 31 · Deadline')).toBeVisible();
   await expect

@@ -1,11 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openApp, pickFiles, receiveSharedFile, reloadApp, test } from './support';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name });
+import {
+  expect,
+  getButton,
+  getHeading,
+  openApp,
+  pickFiles,
+  receiveSharedFile,
+  reloadApp,
+  test,
+} from './support';
 
 test('the theme and the accent apply at once and survive a restart', async ({ page }) => {
-  const title = page.getByRole('heading', { name: 'Appearance' });
+  const title = getHeading(page, 'Appearance');
   await openApp(page, { route: '/settings' });
 
   await page.getByRole('radio', { name: 'Dark' }).click();

@@ -1,8 +1,17 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openApp, openTab, pickDate, reloadApp, setDevOption, test } from './support';
-
-const getButton = (page: Page, name: RegExp | string) => page.getByRole('button', { name });
+import {
+  expect,
+  getButton,
+  getHeading,
+  getInput,
+  openApp,
+  openTab,
+  pickDate,
+  reloadApp,
+  setDevOption,
+  test,
+} from './support';
 
 async function turnSyncOn(page: Page) {
   await page.getByRole('switch', { name: 'Sync with iCloud' }).click();
@@ -15,17 +24,17 @@ test('acceptance 12: offline use', async ({ page }) => {
   await setDevOption(page, 'Network', 'Offline');
 
   await reloadApp(page, '/activities/new');
-  await page.getByRole('textbox', { name: 'Title' }).fill('Airway Basics');
-  await page.getByRole('textbox', { name: 'Provider' }).fill('Harbor Health');
-  await page.getByRole('textbox', { name: 'Hours' }).fill('2');
+  await getInput(page, 'Title').fill('Airway Basics');
+  await getInput(page, 'Provider').fill('Harbor Health');
+  await getInput(page, 'Hours').fill('2');
   await pickDate(page, getButton(page, 'Completed on'), '2027-01-05');
   await getButton(page, 'Save activity').click();
-  await expect(page.getByRole('heading', { name: 'Airway Basics' })).toBeVisible();
+  await expect(getHeading(page, 'Airway Basics')).toBeVisible();
 
   await page.getByRole('button', { name: 'Edit', exact: true }).click();
-  await page.getByRole('textbox', { name: 'Title' }).fill('Advanced Airway');
+  await getInput(page, 'Title').fill('Advanced Airway');
   await getButton(page, 'Save changes').click();
-  await expect(page.getByRole('heading', { name: 'Advanced Airway' })).toBeVisible();
+  await expect(getHeading(page, 'Advanced Airway')).toBeVisible();
 
   await getButton(page, 'Delete activity').click();
   await openTab(page, 'Activities');
@@ -48,5 +57,5 @@ test('a refusal shows its cause, and Retry recovers', async ({ page }) => {
   await setDevOption(page, 'Sync storage', 'Available');
   await getButton(page, 'Retry').click();
 
-  await expect(page.getByRole('heading', { name: 'Up to date' })).toBeVisible();
+  await expect(getHeading(page, 'Up to date')).toBeVisible();
 });

@@ -58,6 +58,14 @@ export async function receiveSharedFile(page: Page, trigger: Locator): Promise<D
   return download;
 }
 
+/** Holds each request that matches `urlGlob` until the returned function is called. */
+export async function pauseRequests(page: Page, urlGlob: string): Promise<() => void> {
+  let resumeRequests: () => void = () => undefined;
+  const resumed = new Promise<void>((resolve) => (resumeRequests = resolve));
+  await page.route(urlGlob, (route) => resumed.then(() => route.continue()));
+  return resumeRequests;
+}
+
 const getSystemDialog = (page: Page) => page.getByTestId('system-dialog');
 
 /** Presses the button named `buttonLabel` in the open confirmation dialog. */

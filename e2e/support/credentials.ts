@@ -2,6 +2,9 @@ import { expect, type Page } from '@playwright/test';
 
 import { openApp, pickDate } from './app';
 
+export const FLORIDA_TEMPLATE = 'Florida Registered Nurse (RN)';
+export const TEXAS_TEMPLATE = 'Texas Registered Nurse (RN)';
+
 /** Answered by `mockLookupPage`. */
 export const MOCK_LOOKUP_URL = 'https://board.example/lookup';
 
@@ -30,7 +33,7 @@ export async function saveWithExpiryDate(page: Page, expiryDate: string) {
 }
 
 /** Starts and ends on the Dashboard. */
-export async function addCredentialFromTemplate(
+async function addCredentialFromTemplate(
   page: Page,
   query: string,
   templateName: string,
@@ -42,3 +45,9 @@ export async function addCredentialFromTemplate(
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('heading', { name: 'Licenses' })).toBeVisible();
 }
+
+export const addFloridaCredential = (page: Page) =>
+  addCredentialFromTemplate(page, 'florida rn', FLORIDA_TEMPLATE, '2027-04-30');
+
+export const addTexasCredential = (page: Page) =>
+  addCredentialFromTemplate(page, 'texas rn', TEXAS_TEMPLATE, '2027-12-31');

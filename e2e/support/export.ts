@@ -1,15 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { pauseRequests } from './app';
+
 export const getTranscriptButton = (page: Page) =>
   page.getByRole('button', { name: 'Share PDF transcript' });
 
 /** Holds each print request until the returned function is called. */
-export async function pausePrinting(page: Page): Promise<() => void> {
-  let resumePrinting: () => void = () => undefined;
-  const resumed = new Promise<void>((resolve) => (resumePrinting = resolve));
-  await page.route('**/print', (route) => resumed.then(() => route.continue()));
-  return resumePrinting;
-}
+export const pausePrinting = (page: Page) => pauseRequests(page, '**/print');
 
 /** Leaves the records of JPEG certificates without their files, as an unfinished sync does. */
 export function deleteStoredPhotos(page: Page): Promise<void> {

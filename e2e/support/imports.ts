@@ -1,13 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { pickFiles } from './app';
+import { pauseRequests, pickFiles } from './app';
+import { getButton } from './locators';
 
 /** OCR of several files on a busy machine. */
 export const READING_TIMEOUT = { timeout: 90_000 };
 
-/** A string matches the start of the button's name. */
-export const getButton = (page: Page, name: RegExp | string) =>
-  page.getByRole('button', { name: typeof name === 'string' ? new RegExp(`^${name}`) : name });
+export { getButton };
+
+/** Blocks OCR until the returned function is called. PDFs with a text layer are still read. */
+export const pauseOcr = (page: Page) => pauseRequests(page, '**/eng.traineddata.gz');
 
 /** Answers a picker of the open Capture screen with files of dev/certificates/acceptance. */
 export async function pickCertificates(page: Page, fileNames: string[], source = 'Files') {

@@ -1,4 +1,5 @@
 export * from './app';
 export * from './captureScreen';
 export * from './devMenu';
+export * from './locators';
 export * from './test';
