@@ -80,6 +80,20 @@ describe('readCertificate', () => {
     expect((await readFields()).hours).toMatchObject({ value: 1.5, reason: null });
   });
 
+  it.each([
+    ['Score: 90%', { value: 'Alder Vale Institute', reason: null }],
+    ['# Larkly', { reason: 'This may not be the provider' }],
+  ])('checks an unlabeled organization against the picture %j', async (pictureText, expected) => {
+    const rows = [
+      ...createRows().filter((row) => !row.startsWith('Provider')),
+      'Alder Vale Institute',
+    ];
+    const ocrRows = [`${rows[0]}\t${pictureText}`, ...rows.slice(1)];
+    const { readFields, recognizeText } = createReading([{ layerRows: rows, ocrRows: [ocrRows] }]);
+    expect((await readFields()).provider).toMatchObject(expected);
+    expect(recognizeText).toHaveBeenCalled();
+  });
+
   it('prefers the text layer where OCR reads the same line', async () => {
     const ocrRows = [createRows('Wound Cane Basics')];
     const { readFields } = createReading([{ layerRows: createRows().slice(0, 3), ocrRows }]);

@@ -37,8 +37,17 @@ export const getCandidateScore = (candidate: Candidate<unknown>) =>
 /** Returns `[evidence]` when `condition` holds, for spreading into a list of evidence. */
 export const includeIf = (condition: boolean, evidence: Evidence) => (condition ? [evidence] : []);
 
-export function createMissingField<Value>(reason: string): StagedField<Value> {
-  return { value: null, score: 0, reason, source: null };
+export const getSource = (page: Page, span: Span) => ({
+  pageIndex: page.pageIndex,
+  box: getSpanBox(page, span),
+});
+
+/** `source` is where the user should look for the value. */
+export function createMissingField<Value>(
+  reason: string,
+  source: StagedField<Value>['source'] = null,
+): StagedField<Value> {
+  return { value: null, score: 0, reason, source };
 }
 
 /** Lowers the score of `field` to that of the weakest of `evidence`. */
@@ -49,7 +58,7 @@ export function limitField<Value>(field: StagedField<Value>, evidence: Evidence[
 }
 
 export function createField<Value>(page: Page, candidate: Candidate<Value>): StagedField<Value> {
-  const source = { pageIndex: page.pageIndex, box: getSpanBox(page, candidate) };
+  const source = getSource(page, candidate);
   return limitField({ value: candidate.value, score: 1, reason: null, source }, [
     ...candidate.evidence,
     getLegibility(getSpanConfidence(page, candidate)),

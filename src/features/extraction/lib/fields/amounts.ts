@@ -56,14 +56,20 @@ const INDEX_WORD = compileTerms`
   (?:no\.?|number|id|level|part|module|unit|session|day|page|type|tier|phase|grade|step|title|act|section|rule|chapter|standard|suite|room|domain) $`;
 const LABEL_END = compileTerms`(?:${UNIT_WORD}|earned|awarded|claimed|completed|total)$, \w+\W{0,3}[:=–—-]$, \w+[)™]$`;
 const PART_LEAD = compileTerms`(?:including|includes|of which|of these|with|and)\W*$`;
+/** Shows that the unit belongs to the next label, as in "Score: 9 Credits earned: 2". */
 const NEXT_LABEL_END = /^[A-Za-z ]{0,12}: ?[\d.]/;
+const NUMBER_OR_MASK = /\d[\d.]*|~+/;
+/** Follows the number in "an eight-hour course". */
+const TIME_ADJECTIVE = /^-(?:hour|hr|minute)/i;
+const LABEL_BOUNDARY = /[,;]|\)(?= \w)/;
+/** Follows the number in "2B", "12-lead" or "4 years". */
+const OTHER_UNIT = /^(?:-?[A-Za-z]| (?:years?|months?|weeks?|days?)\b)/i;
+const LABEL_PUNCTUATION = /[:(–—-]$/;
 const MAX_CELL_LENGTH = 60;
 const NO_CAPTION: AmountCaption = { text: '', hasUnit: false, rowTexts: [] };
 
 const getLead = (page: Page, offset: number, text: string) =>
-  getTextBefore(page, offset, text)
-    .split(/\d[\d.]*|~+/)
-    .at(-1)!;
+  getTextBefore(page, offset, text).split(NUMBER_OR_MASK).at(-1)!;
 
 const getLastWords = (text: string, wordCount: number) =>
   text.split(' ').slice(-wordCount).join(' ');
@@ -100,7 +106,7 @@ function readUnitAfter(textAfter: string): UnitReading | undefined {
   if (!match || NEXT_LABEL_END.test(rest)) {
     return undefined;
   }
-  const isAdjective = /^-(?:hour|hr|minute)/i.test(textAfter);
+  const isAdjective = TIME_ADJECTIVE.test(textAfter);
   return { form: isAdjective ? 'duration' : 'withUnit', unitText: match[1]!, textAfter: rest };
 }
 
@@ -110,24 +116,16 @@ function readUnitBefore(
   textAfter: string,
   caption: AmountCaption,
 ): UnitReading | undefined {
-  const label = getLastWords(
-    lead
-      .split(/[,;]|\)(?= \w)/)
-      .at(-1)!
-      .trim(),
-    7,
-  );
+  const label = getLastWords(lead.split(LABEL_BOUNDARY).at(-1)!.trim(), 7);
   const isWord = /^[a-z]/i.test(numberText);
-  if (
-    /^(?:-?[A-Za-z]| (?:years?|months?|weeks?|days?)\b)/i.test(textAfter) ||
-    (isWord && /\w/.test(textAfter))
-  ) {
+  if (OTHER_UNIT.test(textAfter) || (isWord && /\w/.test(textAfter))) {
     return undefined;
   }
   if (caption.hasUnit || (isUnitLabel(label) && LABEL_END.test(label))) {
     return { form: 'labeled', unitText: caption.hasUnit ? caption.text : label, textAfter };
   }
-  const hasTypeBefore = caption.text !== '' || (/[:(–—-]$/.test(label) && isCreditType(label));
+  const hasTypeBefore =
+    caption.text !== '' || (LABEL_PUNCTUATION.test(label) && isCreditType(label));
   const hasTypeAfter =
     (numberText.includes('.') || PART_LEAD.test(lead) || /^ of which/.test(textAfter)) &&
     isCreditType(textAfter.split(/[\d,;]/)[0]!.slice(0, MAX_CELL_LENGTH));

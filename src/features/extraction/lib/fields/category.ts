@@ -53,13 +53,16 @@ const MAX_OPTION_WORD_COUNT = 3;
 const UNCHECKED_OPTION = /(?:[☐□]|\[ ?\])[^☒☑✓✔[]*/g;
 const TOPIC_CREDIT =
   /\b(?:ethics|pharmacology|professionalism) (?:credits?|hours?)|\bincluding (?:legal )?(?:ethics|pharmacology)/gi;
+const NEGATION_END = /(?:not|n[’']t) $/;
+/** The recognition points of critical-care nurses. ADA CERP is a dental accreditor. */
+const CERP_CUE = /\bCERPs?\b|Synergy/;
 const CERP_CATEGORY = /\b(?:[Cc]ategory|CATEGORY|CERP)\W{1,3}([ABC])\b/g;
 
 const createCandidates = (categories: CategoryId[], { start, end }: Span, evidence: Evidence) =>
   categories.map((value): Candidate<CategoryId> => ({ value, start, end, evidence: [evidence] }));
 
 function proposePrintedCategories(page: AnalyzedPage, labeledSpans: Span[]) {
-  const hasCerp = /\bCERPs?\b|Synergy/.test(page.text) && !/ADA CERP/.test(page.text);
+  const hasCerp = CERP_CUE.test(page.text) && !/ADA CERP/.test(page.text);
   const proposeMatches = (
     pattern: RegExp,
     findCategories: (match: RegExpExecArray) => CategoryId[],
@@ -80,7 +83,7 @@ function proposePrintedCategories(page: AnalyzedPage, labeledSpans: Span[]) {
       hasCerp ? [`cerp-${match[1]!.toLowerCase()}`] : [],
     ),
     ...proposeMatches(TOPIC_STATEMENT, (match) =>
-      /(?:not|n[’']t) $/.test(page.text.slice(Math.max(0, match.index - 4), match.index))
+      NEGATION_END.test(page.text.slice(Math.max(0, match.index - 4), match.index))
         ? []
         : findPlainTopics(getTextAfter(page, getMatchSpan(match).end)),
     ),

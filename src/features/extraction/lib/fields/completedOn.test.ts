@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { extractFromRows, summarizeField } from '@dev/testing/pageContent';
+import { createTextLines, extractFromRows, summarizeField } from '@dev/testing/pageContent';
 
 const extractDate = (text: string) =>
   summarizeField(extractFromRows(['# Certificate', ...text.split('\n')]).completedOn);
@@ -44,6 +44,10 @@ describe('a completion date that passes', () => {
     'March 4, 2026\nProvider approval period: 05/12/2024 – 05/12/2027',
     'Exam submitted: 03/04/26\nActivity expires: 01/15/27',
     'Aired and attended March 4, 2026',
+    'March 4, 2026\nCourse created on May 4, 2024',
+    'March 4, 2026\nLicense date: May 4, 2015',
+    'Attended March 4, 2026\nEvaluation completed March 9, 2026',
+    'Status: Passed\nDate: March 4, 2026',
     'UAN 0998-0000-25-011-H03-P\nMarch 4, 2026',
   ])('reads %j as 2026-03-04', (text) => {
     expect(extractDate(text)).toEqual({ value: '2026-03-04', reason: null });
@@ -87,8 +91,29 @@ describe('a completion date that needs review', () => {
       '2026-03-04',
       'This may not be a certificate',
     ],
+    ['Status: No show\nDate: March 4, 2026', '2026-03-04', 'Says the course isn’t complete'],
+    ['Sign-In Sheet\nDate: March 4, 2026', '2026-03-04', 'This may not be a certificate'],
+    ['for presenting\nMarch 4, 2026', '2026-03-04', 'This may not be credit for attending'],
+    ['Account verified on March 4, 2026', '2026-03-04', 'This may not be the completion date'],
     ['Status: In progress\nDate: March 4, 2026', '2026-03-04', 'Says the course isn’t complete'],
   ])('reads %j as %j: %s', (text, value, reason) => {
     expect(extractDate(text)).toEqual({ value, reason });
+  });
+});
+
+describe('the source of a missing date', () => {
+  it.each(['Completion date: Octobe', 'Date:', 'Course date', 'Completed: May 4, 2099'])(
+    'is the line %j',
+    (row) => {
+      const rows = ['# Certificate', row, 'Contact hours: 2'];
+      expect(extractFromRows(rows).completedOn).toMatchObject({
+        value: null,
+        source: { pageIndex: 0, box: { y: createTextLines(rows)[1]!.box.y } },
+      });
+    },
+  );
+
+  it('is null without a label', () => {
+    expect(extractFromRows(['# Certificate', 'Contact hours: 2']).completedOn.source).toBeNull();
   });
 });

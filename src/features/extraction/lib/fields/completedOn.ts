@@ -1,14 +1,14 @@
 import type { StagedField } from '@/entities/staged/lib/fields';
 import { type CalendarDate, countDaysBetween } from '@/shared/lib/calendarDate';
 
-import { findCaption, findLineAbove } from '../layout/neighbors';
-import { getLineAt, getTextAfter, getTextBefore, type Line, type Page } from '../layout/page';
+import { getMatchSpan, type Page, type Span } from '../layout/page';
 import {
   type Candidate,
   chooseCandidate,
   createField,
   createMissingField,
   type Evidence,
+  getSource,
   includeIf,
 } from '../scoring';
 import { ACTIVITY_NOUN } from '../vocabulary/labels';
@@ -16,47 +16,7 @@ import { MONTH } from '../vocabulary/months';
 import { compileTerms } from '../vocabulary/terms';
 import type { DateMention } from './dateMentions';
 import { type DateOrder, getDateOrder } from './dateOrder';
-
-type DateRole =
-  'completion' | 'event' | 'generic' | 'issue' | 'start' | 'unlabeled' | 'unrelated' | 'window';
-
-/** The first pattern that matches a date's label decides its role. */
-const ROLE_CUES: [DateRole, RegExp][] = [
-  [
-    'unrelated',
-    compileTerms`
-      exp(?:ir[a-z]*)?, renew[a-z]*, valid(?:ity)?, until, good (?:through|thru), due, deadline,
-      recertif[a-z]*, print(?:ed)?, generated, downloaded, retrieved, exported, version, rev,
-      revis(?:ed|ion), updated, reviewed, review date, release[ds]?, publi(?:shed|cation), launch(?:ed)?,
-      birth(?:date)?, d\.?o\.?b, born, approval, approved(?: by(?: \w+){1,3})?(?: on| from| through)?(?=\W*$), aired(?: on)?(?=\W*$), effective,
-      accredit(?:ed|ation) (?:through|period|term|from), available, terminat[a-z]*, enroll?(?:ed|ment),
-      regist(?:ered|ration)(?: on| date)?(?=\W*$), purchased?, order(?:ed)?, paid, payment, invoice,
-      recorded, recording, original(?:ly)?, report(?:ed|ing)?(?: on| date| to| by), submitted to, as of,
-      since, hired?, next, before, no later than, by(?=\W*$), cycle, period, fax(?:ed)?, sent, reissued`,
-  ],
-  ['start', compileTerms`start(?:ed|ing|s)?, beg[aiu]n(?:ning|s)?, commenced, assigned`],
-  [
-    'completion',
-    compileTerms`
-      complet(?:ed|ion)(?: on| date)?(?=\W*$), completion date, finished, passed(?: on)?(?=\W*$),
-      end(?:ed|ing)?(?: on| date)(?=\W*$), concluded`,
-  ],
-  [
-    'issue',
-    compileTerms`
-      issu(?:ed?|ance), (?:awarded|given|granted|presented|conferred|dated) this, dated, signed, signature,
-      certificate date, date of (?:certificate|award), (?:awarded|granted|conferred|claimed)(?: on)?(?=\W*$),
-      (?:award|claim) date, witness`,
-  ],
-  [
-    'event',
-    compileTerms`
-      complet(?:ed|ing|ion), attend(?:ed|ing|ance), participat(?:ed|ing|ion), held, conducted, viewed, watched, taken, (?:exam|test|quiz|evaluation) (?:submitted|date),
-      earned, presented, offered, given, delivered, took place, ${ACTIVITY_NOUN}(?:\(s\))? dates?,
-      dates?(?:\(s\))? of (?:the )?${ACTIVITY_NOUN}, on(?: the| this)?(?=\W*$)`,
-  ],
-  ['generic', compileTerms`dates?, when`],
-];
+import { type DateRole, getDateRole } from './dateRoles';
 
 const ACTIVITY_WINDOW = 'Shows a date range, not your completion date';
 
@@ -66,6 +26,7 @@ const ROLE_EVIDENCE: Record<Exclude<DateRole, 'unrelated'>, Evidence> = {
   generic: { score: 0.89 },
   unlabeled: { score: 0.87 },
   issue: { score: 0.85 },
+  unknown: { score: 0.7, reason: 'This may not be the completion date' },
   start: { score: 0.5, reason: 'This may be the start date' },
   window: { score: 0.4, reason: ACTIVITY_WINDOW },
 };
@@ -75,46 +36,15 @@ const DOUBTS = {
   swappable: { score: 0.6, reason: 'Day and month could be swapped' },
   activityWindow: { score: 0.6, reason: ACTIVITY_WINDOW },
   unreadLabel: { score: 0.5, reason: 'The completion date is hard to read' },
-  unknownLabel: { score: 0.7, reason: 'This may not be the completion date' },
   veryOld: { score: 0.6, reason: 'This date is unusually old' },
 } satisfies Record<string, Evidence>;
 
 const MAX_COURSE_DAY_COUNT = 120;
 const MAX_AGE_DAY_COUNT = 15 * 365;
-const MARGIN_HEIGHT = 0.05;
-const MAIL_HEADER_BOTTOM = 0.16;
-const LABEL_WORD_COUNT = 6;
-const WEEKDAY = /\b(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?\b[.,]?/gi;
+const DATE_LABEL = compileTerms`^(?:date|completed|attended)(?=:|$), ^${ACTIVITY_NOUN} date, ^date of (?:the )?(?:${ACTIVITY_NOUN}|attendance)`;
 const COMPLETION_LABEL = compileTerms`
   completion date, date (?:of completion|completed|attended), completed on,
   (?:in|during|held|completed:?) (?:the )?(?:${MONTH}|spring|summer|fall|winter)\.?(?: \w+)?,? 20\d\d`;
-
-const findRole = (label: string) => ROLE_CUES.find(([, pattern]) => pattern.test(label))?.[0];
-
-const isDateCaption = (line: Line) =>
-  line.text.length < 45 && !/\d{2}/.test(line.text) && findRole(line.text) !== undefined;
-
-/** Returns the last words before the date, or the caption of a date that starts its line. */
-function getDateLabel(page: Page, mention: DateMention, previousEnd: number): string {
-  const line = getLineAt(page, mention.start);
-  const textBefore = getTextBefore(page, mention.start);
-  const ownLength = Math.min(textBefore.length, mention.start - previousEnd);
-  const words = textBefore
-    .slice(textBefore.length - ownLength)
-    .replace(WEEKDAY, '')
-    .replace(/\([^()]{0,20}\)/g, '')
-    .trim()
-    .split(' ');
-  const label = words.slice(-LABEL_WORD_COUNT).join(' ');
-  const linePrefix = page.text.slice(line.start, mention.start).replace(WEEKDAY, '').trim();
-  if (linePrefix !== '' || / (?:on|of|the|this|from|through|until|by|expires)$/i.test(label)) {
-    return label;
-  }
-  const captionAfter = /^ \(([^()\d]{3,30})\)/.exec(getTextAfter(page, mention.end))?.[1];
-  const above = findLineAbove(page, line);
-  const leadIn = above && /(?:^| )on:?$/i.test(above.text) ? above.text.slice(-40) : '';
-  return captionAfter ?? findCaption(page, line, isDateCaption)?.text ?? leadIn;
-}
 
 function chooseReading(mention: DateMention, order: DateOrder, today: CalendarDate) {
   const { date, swappedDate } = mention;
@@ -128,13 +58,6 @@ function chooseReading(mention: DateMention, order: DateOrder, today: CalendarDa
 const isActivityWindow = ({ rangeStartDate, date }: DateMention) =>
   rangeStartDate !== undefined && countDaysBetween(rangeStartDate, date) > MAX_COURSE_DAY_COUNT;
 
-/** A browser, a fax machine or a mail app prints the day of printing or sending there. */
-function isInMargin(page: Page, mention: DateMention): boolean {
-  const { top, bottom } = getLineAt(page, mention.start);
-  const hasTime = /^,? (?:at )?\d{1,2}:\d\d/.test(getTextAfter(page, mention.end));
-  return top < (hasTime ? MAIL_HEADER_BOTTOM : MARGIN_HEIGHT) || bottom > 1 - MARGIN_HEIGHT;
-}
-
 interface DateCandidate extends Candidate<CalendarDate> {
   role: DateRole;
 }
@@ -142,8 +65,7 @@ interface DateCandidate extends Candidate<CalendarDate> {
 function proposeDates(page: Page, mentions: DateMention[], today: CalendarDate): DateCandidate[] {
   const order = getDateOrder(page.text, mentions);
   return mentions.flatMap((mention, index) => {
-    const label = getDateLabel(page, mention, mentions[index - 1]?.end ?? 0);
-    const labelRole = findRole(label) ?? (isInMargin(page, mention) ? 'unrelated' : 'unlabeled');
+    const labelRole = getDateRole(page, mention, mentions[index - 1]?.end ?? 0);
     if (labelRole === 'unrelated') {
       return [];
     }
@@ -152,7 +74,6 @@ function proposeDates(page: Page, mentions: DateMention[], today: CalendarDate):
     const evidence = [
       ROLE_EVIDENCE[role],
       ...includeIf(isSwappable, DOUBTS.swappable),
-      ...includeIf(role === 'unlabeled' && label.endsWith(':'), DOUBTS.unknownLabel),
       ...includeIf(countDaysBetween(value, today) > MAX_AGE_DAY_COUNT, DOUBTS.veryOld),
     ];
     return { start: mention.start, end: mention.end, value, role, evidence };
@@ -169,6 +90,12 @@ function chooseDate(candidates: DateCandidate[]) {
   return best && original && { ...original, evidence: [...original.evidence, ...best.evidence] };
 }
 
+/** Returns the label of a completion date whose value is illegible or blank. */
+function findDateLabel(page: Page): Span | undefined {
+  const match = COMPLETION_LABEL.exec(page.text);
+  return match ? getMatchSpan(match) : page.lines.find(({ text }) => DATE_LABEL.test(text));
+}
+
 export function extractCompletedOn(
   page: Page,
   mentions: DateMention[],
@@ -177,10 +104,11 @@ export function extractCompletedOn(
   const candidates = proposeDates(page, mentions, today);
   const best = chooseDate(candidates);
   if (!best) {
-    return createMissingField('No completion date found');
+    const label = findDateLabel(page);
+    return createMissingField('No completion date found', label && getSource(page, label));
   }
   if (best.value > today) {
-    return createMissingField('The date is in the future');
+    return createMissingField('The date is in the future', getSource(page, best));
   }
   const isIndirect = best.role !== 'completion' && best.role !== 'event';
   const evidence = [

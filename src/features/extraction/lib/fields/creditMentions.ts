@@ -1,13 +1,14 @@
 import { type CategoryId, GENERAL_CATEGORY } from '@/entities/category/model';
 
 import { maskSpans } from '../layout/maskSpans';
-import { getLineAt, getTextBefore, type Page, type Span } from '../layout/page';
+import { getLineAt, type Span } from '../layout/page';
 import { US_STATE, US_STATE_CODE } from '../vocabulary/regions';
-import { compileTerms, joinTerms, takeUntil } from '../vocabulary/terms';
+import { compileTerms, takeUntil } from '../vocabulary/terms';
 import { findPrintedTopics, GENERAL_CREDIT_TYPE } from '../vocabulary/topics';
 import { getUnit, type Unit } from '../vocabulary/units';
 import { type Amount, findAmounts } from './amounts';
 import type { AnalyzedPage } from './analyzePage';
+import { isDefinition } from './creditDefinitions';
 
 export type CreditRole = 'designated' | 'duration' | 'earned' | 'maximum' | 'offered' | 'stated';
 
@@ -51,20 +52,11 @@ const ROLE_CUES: [CreditRole, RegExp][] = [
   ],
 ];
 
-/** Wording that defines a unit or states a rule, and awards nothing. */
-const DEFINITION_BEFORE = compileTerms`
-  (?:based (?:up)?on|basis of|equals?|equal to|defined as|per|each|every|within|at least|minimum of|open|allow|uses?|requires?|must (?:complete|earn|obtain)|towards?(?: the| your)?)(?: an?)? $,
-  (?:\b(?:1|one|a|each) (?:\w+ ){0,2}|0?\.1 )(?:hour|credit|ceu|unit|pdh|pdu)s?\)? (?:=|is|represents|counts as) (?:equivalent to )?$,
-  (?:required|remaining|to date|cumulative)\W*$`;
-const DEFINITION_AFTER = new RegExp(
-  String.raw`^\)? ?${joinTerms`
-    equals?, consists, is (?:equal|equivalent|defined|based|awarded (?:for|per)), represents, per, for (?:each|every), each, every,
-    a (?:day|year), requirement, (?:are |is )?required, basis, states?, jurisdictions?`}\b`,
-  'i',
-);
-const MINUTE_HOUR = /^minutes?[ -](?:credit |contact )?hour/i;
+/** Ends the words after an amount that describe it. */
 const CLAUSE_BREAK =
   /[\d,;:~]|\b(?:includ|and (?:is|has)\b|for (?:the|its|compl|attend|partic|success)|on |by |from )/i;
+const WHOLE_AMOUNT_LEAD = /^,? all (?:of which|in)/;
+const LABEL_PUNCTUATION = /[:(–—-] ?$/;
 const LIST_CONTINUATION = /(?:\band|\bor|[/(=]) ?$/i;
 const PART_CUE = compileTerms`includ(?:es|ing|ed), of (?:which|these|this|that|those), inclusive`;
 const SEGMENT_CUE = compileTerms`
@@ -79,22 +71,11 @@ const CREDIT_NAME_DIGIT =
 const HOUR_LENGTH = /\b[56]0[ -]min(?:ute|\.)?(?= (?:credit|hour|state|jurisdiction))/gi;
 
 const getClause = (amount: Amount) =>
-  takeUntil(amount.textAfter.replace(/^,? all (?:of which|in)/, ''), CLAUSE_BREAK);
-
-function isDefinition(page: Page, text: string, amount: Amount): boolean {
-  const { quantity, unitText, textAfter, form } = amount;
-  const hasOwnUnit = form === 'withUnit' || form === 'duration';
-  const definesUnit = /^\)? ?=/.test(textAfter) && [0.1, 1, 10, 50, 60].includes(quantity);
-  return (
-    DEFINITION_BEFORE.test(getTextBefore(page, amount.start, text).slice(-40)) ||
-    (hasOwnUnit && (DEFINITION_AFTER.test(textAfter) || definesUnit)) ||
-    MINUTE_HOUR.test(unitText)
-  );
-}
+  takeUntil(amount.textAfter.replace(WHOLE_AMOUNT_LEAD, ''), CLAUSE_BREAK);
 
 function findCategories(amount: Amount): CategoryId[] {
   const { lead, unitText, rowTexts } = amount;
-  const label = /[:(–—-] ?$/.test(lead) ? lead.split(/[,;]/).at(-1)!.slice(-60) : '';
+  const label = LABEL_PUNCTUATION.test(lead) ? lead.split(/[,;]/).at(-1)!.slice(-60) : '';
   const shortCells = rowTexts.filter((text) => text.split(' ').length <= 4);
   for (const text of [unitText, getClause(amount), label, ...shortCells]) {
     const categories = findPrintedTopics(text);
@@ -128,7 +109,12 @@ function createMention(amount: Amount, lineText: string, previous?: CreditMentio
   const hasPartCue = PART_CUE.test(`${lead} ${unitText}`) || /^ of which \D/.test(textAfter);
   const continuesParts = previous?.isPart === true && start - previous.end < 60;
   return {
-    ...{ start, end, quantity, form, isRange, unit },
+    start,
+    end,
+    quantity,
+    form,
+    isRange,
+    unit,
     role: getRole(amount, unit, previous),
     isTotal: /\btotal/i.test([lead, unitText, getClause(amount), ...rowTexts].join(' ')),
     isPart:

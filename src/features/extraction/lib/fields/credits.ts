@@ -16,7 +16,7 @@ export const getTopic = (credit: Credit) => credit.categories[0];
 
 export const isLimit = ({ role }: Credit) => role === 'maximum' || role === 'designated';
 
-/** Drops zero amounts and units that are not hours. */
+/** Drops zero amounts, units that are not hours, and points beside hours, which are test scores. */
 export function convertToCredits(pageText: string, mentions: CreditMention[]): Credit[] {
   const hourMentions = mentions.filter(({ unit }) => unit === 'hour');
   const printedHundredths = new Set(hourMentions.map(({ quantity }) => toHundredths(quantity)));
@@ -35,7 +35,10 @@ export function convertToCredits(pageText: string, mentions: CreditMention[]): C
       : { ...mention, hours: getHours(quantity < 1 ? 10 : 1) };
   }
 
-  return mentions.map(convertMention).filter(({ hours }) => hours > 0);
+  return mentions
+    .filter(({ unit }) => unit !== 'point' || hourMentions.length === 0)
+    .map(convertMention)
+    .filter(({ hours }) => hours > 0);
 }
 
 /** Returns the amounts that name a credit type. One that the fine print repeats counts once. */

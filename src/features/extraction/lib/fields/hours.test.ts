@@ -7,6 +7,9 @@ const extractFromText = (text: string) => extractFromRows(['# Certificate', ...t
 describe('hours that pass', () => {
   it.each([
     ['Contact hours: 2.5', 2.5],
+    ['2 contact hours\nPassing score 80 points', 2],
+    ['2 contact hours\nYour total this year: 18 hours', 2],
+    ['2 contact hours\n9:00 AM - 11:15 AM with a 15-minute break', 2],
     ['Contact Hour(s) 2.5', 2.5],
     ['Number of contact hours awarded = .75', 0.75],
     ['CE hours: 1,5', 1.5],

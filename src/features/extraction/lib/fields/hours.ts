@@ -73,7 +73,11 @@ function findDoubts(page: Page, total: Credit, credits: Credit[]): Evidence[] {
     ) && sumByCategory(credits).length === 0;
   // A self-declared figure on paper is handwritten, which OCR misreads with high confidence.
   const isHandwritten = isOcr && !isRepeated && SELF_DECLARATION.test(page.text);
-  const mayLackPoint = isOcr && !isRepeated && POSSIBLE_DECIMAL.test(getSpanText(page, total));
+  const mayLackPoint =
+    isOcr &&
+    !isRepeated &&
+    total.unit !== 'minute' &&
+    POSSIBLE_DECIMAL.test(getSpanText(page, total));
   return [
     ...includeIf(total.isRange, DOUBTS.range),
     ...includeIf(total.unit === 'point', DOUBTS.assumedPoint),

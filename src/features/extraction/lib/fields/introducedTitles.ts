@@ -18,7 +18,7 @@ import { isTitleCase, MAX_TITLE_LENGTH, readCapitalizedRun, startsWithQuote } fr
 
 const COMPLETION_VERB = joinTerms`
   (?<!date )complet(?:ed|ing), (?<!certificate of )completion of, (?<!date )attend(?:ed|ing), attendance (?:at|in|of|for),
-  participat(?:ed|ing|ion) (?:in|at), (?:took|taken|taking) part in, took, passed, finish(?:ed|ing), viewed, has reviewed, (?:en)?titled,
+  participat(?:ed|ing|ion) (?:in|at), (?:took|taken|taking) part in, took, passed, finish(?:ed|ing), viewed, has reviewed, joining(?: us for)?, (?:en)?titled,
   requirements (?:of|for), (?:credits?|hours?|units?|ceus?|pd[hu]s?)(?:\(s\))?\W{0,2} for,
   for (?:the|this) (?:\S+ ){0,4}?${ACTIVITY_NOUN}, present (?:at|for), certificate for, (?<=\n)in(?=\n), (?:instruction|education|training) (?:in|on)(?=\n)`;
 const INTRODUCTION = new RegExp(String.raw`\b${COMPLETION_VERB}(?![a-z])`, 'gi');
@@ -33,6 +33,7 @@ const ACTIVITY_DESCRIPTION = new RegExp(
     :, \s(?:(?:[a-z\d][\w.-]*|[A-Z]{2,5}(?:-[a-z]+)?) ){0,9}?(?:${ACTIVITY_NOUN}|(?:en)?titled|called)(?:,? (?:(?:en)?titled|called|on|in))?[:,]?,
     \s(?:the|an?|our)(?: [a-z\d][\w-]*){0,3}, ,(?: [a-z]+){1,4},(?: the)?`}? (?=[A-ZÀ-Þ“"‘']|\d{4} |\d+(?:th|st|nd|rd) )`,
 );
+/** One word, or a title that may run on into a venue, a speaker or a city. */
 const UNCLEAR_END = /^\S+$| (?:at|by) |,\s[A-Z]\S+$/;
 const MAX_SKIPPED_BLOCK_COUNT = 2;
 const MAX_INTRODUCTION_LENGTH = 120;

@@ -22,7 +22,7 @@ export function isSimilarName(first: string, second: string): boolean {
   );
 }
 
-const NAME_WORD = String.raw`(?:(?:St|Mt|Dr|Ft|Co|Inc|U\.S|[A-Z])\.|[A-ZÀ-Þ][\wÀ-ɏ'’&/+-]*(?:\.(?:com|org|net|edu))?)`;
+const NAME_WORD = String.raw`(?:(?:Region|District|Area|Local) \d{1,4}\b|(?:St|Mt|Dr|Ft|Co|Inc|U\.S|[A-Z])\.|[A-ZÀ-Þ][\wÀ-ɏ'’&/+-]*(?:\.(?:com|org|net|edu))?)`;
 const NAME_CONNECTOR = '(?:(?:of|for|and|&|the|de|del|la|on|in|at) ){0,2}';
 const LEADING_NAME = new RegExp(
   String.raw`^${NAME_WORD}(?: ${NAME_CONNECTOR}${NAME_WORD}){0,11}(?:, (?:Inc|LLC|LLP|Ltd|PLLC)\b)?`,

@@ -56,6 +56,10 @@ describe('a provider that passes', () => {
     ['# Alder Vale Institute', 'Provider name: Shay Donnelly\nLevel: AEMT'],
     ['# Alder Vale Institute\n+Office of Teaching and Learning', ''],
     ['# Alder Vale Institute\tFlorida CLE', ''],
+    [
+      '',
+      'Level: Basic\nMethod: Live\nAlder Vale Institute\nNAADAC Approved Education Provider #2044',
+    ],
     ['ALDER VALE INSTITUTE', 'Alder Vale Institute is approved by the board.'],
   ])('reads the header %j and the footer %j', (header, footer) => {
     expect(extractProvider(header, footer)).toEqual({
@@ -75,6 +79,17 @@ describe('a provider that passes', () => {
     });
   });
 
+  it('accepts a logo that the copyright notice repeats', () => {
+    expect(extractProvider('# Larkly', '© 2026 Larkly')).toEqual({ value: 'Larkly', reason: null });
+  });
+
+  it.each([
+    ['', 'This webinar was hosted by TeachHarbor.', 'TeachHarbor'],
+    ['Region 21 Education Service Center', '', 'Region 21 Education Service Center'],
+  ])('reads the header %j and the footer %j as %j', (header, footer, value) => {
+    expect(extractProvider(header, footer)).toEqual({ value, reason: null });
+  });
+
   it('accepts a logo that names a well-known provider', () => {
     expect(extractProvider('# medscape', '')).toEqual({ value: 'Medscape', reason: null });
   });
@@ -91,6 +106,23 @@ describe('a provider that passes', () => {
 });
 
 describe('a provider that needs review', () => {
+  it.each([
+    'Alan Frost\n+Frost Consulting Group',
+    'Speaker\n+Professor of Nursing\n+Birch University',
+    'Birch University\n+Student Union Ballroom',
+    'With thanks to\nBirch Group',
+    'In partnership with\nBirch Foundation',
+  ])('does not accept the footer %j', (footer) => {
+    expect(extractProvider('', `Level: Basic\nMethod: Live\n${footer}`).reason).not.toBeNull();
+  });
+
+  it.each(['# Leadership Essentials', '# Nursing Excellence Forum', '# California'])(
+    'does not accept the header %j',
+    (header) => {
+      expect(extractProvider(header, '').reason).not.toBeNull();
+    },
+  );
+
   it.each([
     ['# Larkly', '', 'Larkly', 'Named only in a logo'],
     ['# Alder Institute\tBirch College', '', 'Alder Institute', 'Names several organizations'],

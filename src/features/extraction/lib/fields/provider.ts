@@ -1,63 +1,17 @@
 import type { StagedField } from '@/entities/staged/lib/fields';
 
-import { findLineBelow } from '../layout/neighbors';
-import { getBlockAt, getSpanConfidence, hasOverlap, type Span } from '../layout/page';
-import {
-  type Candidate,
-  chooseCandidate,
-  createField,
-  createMissingField,
-  type Evidence,
-} from '../scoring';
-import { ACTIVITY_NOUN } from '../vocabulary/labels';
-import {
-  EMPLOYER_OR_VENUE,
-  isOrganizationName,
-  WELL_KNOWN_PROVIDERS,
-} from '../vocabulary/organizations';
-import { hasPersonNameShape } from '../vocabulary/people';
-import { compileTerms } from '../vocabulary/terms';
+import { getSpanConfidence, hasOverlap, type Span } from '../layout/page';
+import { type Candidate, chooseCandidate, createField, createMissingField } from '../scoring';
+import { WELL_KNOWN_PROVIDERS } from '../vocabulary/organizations';
 import type { AnalyzedPage } from './analyzePage';
 import { getNameKey, isSimilarName } from './names';
-import type { ProviderMention } from './providerMentions';
-
-const UNCONFIRMED = 'This may not be the provider';
-
-const EVIDENCE = {
-  label: { score: 0.97 },
-  accreditationStatement: { score: 0.97 },
-  certifier: { score: 0.93 },
-  providedBy: { score: 0.91 },
-  knownName: { score: 0.9 },
-  letterhead: { score: 0.89 },
-  footer: { score: 0.85 },
-  labeledName: { score: 0.87 },
-  repeatedLogo: { score: 0.87 },
-  wordmark: { score: 0.85 },
-  copyright: { score: 0.8, reason: UNCONFIRMED },
-  elsewhere: { score: 0.7, reason: UNCONFIRMED },
-  possiblePerson: { score: 0.65, reason: 'This may be the speaker, not the provider' },
-  possibleVenue: { score: 0.55, reason: 'This may be a venue or employer' },
-  prose: { score: 0.5, reason: UNCONFIRMED },
-  logo: { score: 0.6, reason: 'Named only in a logo' },
-} satisfies Record<string, Evidence>;
+import { getMentionEvidence, PROVIDER_EVIDENCE } from './providerEvidence';
+import type { ProviderMention } from './providerMention';
 
 const SEVERAL_ORGANIZATIONS = { score: 0.7, reason: 'Names several organizations' };
 
-const HEADER_BOTTOM = 0.25;
-const FOOTER_TOP = 0.7;
 /** Bounds the pairwise comparison of names. A certificate names far fewer organizations. */
 const MAX_CANDIDATE_COUNT = 24;
-const CERTIFYING_LINE = compileTerms`^(?:hereby |proudly )?(?:certifies|verifies|confirms|recognizes|awards|presents)`;
-const PROVIDER_NUMBER = /\b(?:provider|sponsor) (?:#|no\b|number|id\b)/i;
-/** Emergency services and life-support cards call the holder a provider. */
-const CLINICIAN_AS_PROVIDER = compileTerms`ems, a?emt, paramedic, bls, acls, pals, npi`;
-const WORDMARK = /^[A-Za-z]{7,}(?: [A-Za-z]+)?$/;
-const EVENT_WORD = compileTerms`${ACTIVITY_NOUN}, rounds, day, week, summit, annual, official, excellence, matters`;
-const SPEAKER_LABEL = /\b(?:presented|conducted|delivered|given) by$|^from$/i;
-
-/** Also introduces a venue or a commercial supporter, so a letterhead competes with it. */
-const HOST_LABEL = /\b(?:from|host|hosted|presented|sponsored|delivered)\b/i;
 
 /** Maps each `getNameKey` to the spelling to file. */
 export type KnownProviders = ReadonlyMap<string, string>;
@@ -68,79 +22,40 @@ const WELL_KNOWN_ENTRIES = indexNames(WELL_KNOWN_PROVIDERS);
 export const indexKnownProviders = (confirmedNames: string[]): KnownProviders =>
   new Map([...WELL_KNOWN_ENTRIES, ...indexNames(confirmedNames)]);
 
-const WEB_DOMAIN = /[\w-]{4,40}(?=\.(?:com|org|net|edu|io|example)\b)/g;
+/** The domain of a web address. That of an email address can be the holder's employer. */
+const WEB_DOMAIN = /(?<![@\w-])[\w-]{4,40}(?=\.(?:com|org|net|edu|io|example)\b)/g;
 
-function getStandaloneEvidence(
-  page: AnalyzedPage,
-  { name, start }: ProviderMention,
-  isKnown: boolean,
+/** Whether a web address, or the same name in another role, confirms a name at the top of the page. */
+function isConfirmedLogo(
+  candidate: Candidate<string>,
+  all: Candidate<string>[],
+  domainKeys: string[],
 ) {
-  const { firstLine, lastLine } = getBlockAt(page, start);
-  const isInHeader = firstLine.top < Math.max(HEADER_BOTTOM, page.holderLine?.top ?? 0);
-  const textBelow = findLineBelow(page, lastLine)?.text ?? '';
-  const isInFooter = firstLine.top > FOOTER_TOP || PROVIDER_NUMBER.test(textBelow);
-  if (CERTIFYING_LINE.test(textBelow) && isOrganizationName(name)) {
-    return EVIDENCE.certifier;
-  }
-  if (EMPLOYER_OR_VENUE.test(name) && !isInHeader) {
-    return EVIDENCE.possibleVenue;
-  }
-  if (isKnown) {
-    return EVIDENCE.knownName;
-  }
-  if (isOrganizationName(name)) {
-    return isInHeader ? EVIDENCE.letterhead : isInFooter ? EVIDENCE.footer : EVIDENCE.elsewhere;
-  }
-  if (firstLine.top > HEADER_BOTTOM || name.split(' ').length > 4 || /\d/.test(name)) {
-    return undefined;
-  }
-  const domains = page.text.match(WEB_DOMAIN) ?? [];
-  const isInDomain = domains.some((domain) => getNameKey(domain) === getNameKey(name));
-  // OCR reads the emblem beside a wordmark as one more letter, so only a text layer counts.
-  const isWordmark =
-    !firstLine.isOcr &&
-    (!name.includes(' ') || (start === 0 && page.holderLine !== undefined)) &&
-    WORDMARK.test(name) &&
-    !EVENT_WORD.test(name) &&
-    firstLine.fontSize > page.bodyFontSize;
-  return isInDomain ? EVIDENCE.repeatedLogo : isWordmark ? EVIDENCE.wordmark : EVIDENCE.logo;
+  const key = getNameKey(candidate.value);
+  return (
+    candidate.evidence.includes(PROVIDER_EVIDENCE.logo) &&
+    (domainKeys.includes(key) ||
+      all.some(
+        (other) =>
+          !hasOverlap(other, candidate) &&
+          !other.evidence.includes(PROVIDER_EVIDENCE.logo) &&
+          getNameKey(other.value) === key,
+      ))
+  );
 }
 
-function getLabelEvidence(page: AnalyzedPage, mention: ProviderMention, isOrganization: boolean) {
-  const { label = '', position } =
-    page.labeledValues.find(({ start }) => start === mention.start) ?? {};
-  if (isOrganization) {
-    return HOST_LABEL.test(label) ? EVIDENCE.providedBy : EVIDENCE.label;
-  }
-  const isPersonName = hasPersonNameShape(mention.name);
-  if (
-    position === 'above' ||
-    SPEAKER_LABEL.test(label) ||
-    (isPersonName && CLINICIAN_AS_PROVIDER.test(page.text))
-  ) {
-    return EVIDENCE.possiblePerson;
-  }
-  return EVIDENCE.labeledName;
-}
-
-function getRoleEvidence(page: AnalyzedPage, mention: ProviderMention, isKnown: boolean) {
-  const isOrganization = isKnown || isOrganizationName(mention.name);
-  switch (mention.role) {
-    case 'labeled':
-      return getLabelEvidence(page, mention, isOrganization);
-    case 'accredited':
-      return EVIDENCE.accreditationStatement;
-    case 'certifier':
-      return isOrganization ? EVIDENCE.certifier : EVIDENCE.possiblePerson;
-    case 'agent':
-      return isOrganization ? EVIDENCE.providedBy : EVIDENCE.possiblePerson;
-    case 'prose':
-      return isOrganization ? EVIDENCE.prose : undefined;
-    case 'copyright':
-      return EVIDENCE.copyright;
-    case 'standalone':
-      return getStandaloneEvidence(page, mention, isKnown);
-  }
+/**
+ * An organization in an unusual position is the provider when the page names no other. A text layer
+ * omits logos, so only a page that OCR has read can show that.
+ */
+function applyElimination(page: AnalyzedPage, best: Candidate<string>, all: Candidate<string>[]) {
+  const isOnlyName =
+    best.evidence.includes(PROVIDER_EVIDENCE.elsewhere) &&
+    all.every(({ value }) => isSimilarName(value, best.value));
+  const evidence = page.hasOcr
+    ? PROVIDER_EVIDENCE.onlyOrganization
+    : PROVIDER_EVIDENCE.onlyInTextLayer;
+  return isOnlyName ? { ...best, evidence: [evidence] } : best;
 }
 
 /** Of the mentions of one organization, prefers a legible, mixed-case, unabbreviated spelling. */
@@ -167,15 +82,24 @@ export function extractProvider(
     .slice(0, MAX_CANDIDATE_COUNT)
     .flatMap((mention) => {
       const { name, start, end } = mention;
-      const evidence = getRoleEvidence(page, mention, knownProviders.has(getNameKey(name)));
+      const evidence = getMentionEvidence(page, mention, knownProviders.has(getNameKey(name)));
       return evidence ? { value: name, start, end, evidence: [evidence] } : [];
     })
     .sort((first, second) => first.start - second.start);
-  const best = chooseCandidate(candidates, SEVERAL_ORGANIZATIONS, isSimilarName);
+  const domainKeys = (page.text.match(WEB_DOMAIN) ?? []).map(getNameKey);
+  const best = chooseCandidate(
+    candidates.map((candidate) =>
+      isConfirmedLogo(candidate, candidates, domainKeys)
+        ? { ...candidate, evidence: [PROVIDER_EVIDENCE.repeatedLogo] }
+        : candidate,
+    ),
+    SEVERAL_ORGANIZATIONS,
+    isSimilarName,
+  );
   if (!best) {
     return createMissingField('No provider found');
   }
-  const chosen = chooseSpelling(page, best, candidates);
+  const chosen = chooseSpelling(page, applyElimination(page, best, candidates), candidates);
   const value = knownProviders.get(getNameKey(chosen.value)) ?? chosen.value;
   return createField(page, { ...chosen, value });
 }

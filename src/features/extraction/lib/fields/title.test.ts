@@ -52,6 +52,9 @@ describe('a title that passes', () => {
     'participated in the live CME activity titled Wound Care in the Home and is awarded credit.',
     'completed Wound Care in the Home offered by Alder Institute.',
     '# Wound Care in the Home',
+    'has met the objectives of\nWound Care in the Home',
+    'Wound Care in the Home\n+UAN 0412-0000-26-014-H01-P',
+    'Title of CE: Wound Care in the Home',
   ])('reads %j', (text) => {
     expect(extractTitle(text)).toEqual({ value: 'Wound Care in the Home', reason: null });
   });
@@ -76,7 +79,29 @@ it('joins a title that ends in a colon with its smaller subtitle', () => {
   );
 });
 
+it('reads a quotation in the sentence about the holder, after any verb', () => {
+  const rows = ['This certifies that Jordan Reyes sat for “Wound Care Basics” on May 4, 2026.'];
+  expect(summarizeField(extractFromRows(rows).title)).toEqual({
+    value: 'Wound Care Basics',
+    reason: null,
+  });
+});
+
 describe('a title that needs review', () => {
+  it.each([
+    '## Proof of Study',
+    '## Alan Frost',
+    '## Denver, Colorado',
+    'Title: Staff Nurse II',
+    'is a member in good standing of\nSigma Theta Honors',
+    'has completed\nWound Care Basics\nFall Prevention Basics',
+    'has completed\n# Part 1 of 3',
+    'studied under the direction of\nAlan Robert Frost',
+    'has completed\n# Wound Care\nand\n# Fall Prevention',
+  ])('does not accept %j', (text) => {
+    expect(extractTitle(text).reason).not.toBeNull();
+  });
+
   it.each([
     ['Course: Wound Care\nCourse: Fall Prevention', 'Wound Care', 'Shows more than one title'],
     [

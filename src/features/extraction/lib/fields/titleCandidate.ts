@@ -18,16 +18,20 @@ export const TITLE_EVIDENCE = {
   subjectLabel: { score: 0.87 },
   shortSubjectLabel: { score: 0.86 },
   onlyDisplayText: { score: 0.86 },
+  structural: { score: 0.86 },
   guess: { score: 0.4, reason: UNCONFIRMED },
   displayText: { score: 0.75, reason: UNCONFIRMED },
   plainText: { score: 0.7, reason: UNCONFIRMED },
+  severalTitles: { score: 0.6, reason: 'Shows more than one title' },
   unclearEnd: { score: 0.7, reason: 'Check where the title ends' },
 } satisfies Record<string, Evidence>;
 
 export const DISPLAY_FONT_RATIO = 1.15;
 
+/** "2 contact hours", "earned 2 credits" or "Hours: 2". */
 const CREDIT_PHRASE =
   /^(?:[\d.]+|one|two|three|four|five|six|seven|eight) (?:\S+ ){0,5}(?:hours?|credits?|ce[uh]s?|pd[hu]s?|units?)\b|\b(?:awarded|earned) [\d.]+ |\b(?:hours?|credits?|ceus?)\W{0,4} [\d.]+$/i;
+const SENTENCE_CONTINUATION = /^(?:[a-z]+\b|\()/;
 const WRAPPED_HYPHEN = /(?<=[A-Za-z])- (?!and |or |to )/g;
 /** A date this close to the start of a block follows only a word such as "on" or "Completed". */
 const DATE_PREFIX_LENGTH = 14;
@@ -72,7 +76,7 @@ export function isUnexplained(page: AnalyzedPage, block: Block, providerSpans: S
   const titleSpan = trimTitle(page, block);
   const title = getSpanText(page, titleSpan);
   return (
-    !/^(?:[a-z]+\b|\()/.test(block.text) &&
+    !SENTENCE_CONTINUATION.test(block.text) &&
     /[A-Za-z]{3}/.test(title) &&
     block.firstLine !== page.holderLine &&
     !(block.firstLine.isLabel && block.lines.length === 1) &&

@@ -1,13 +1,14 @@
 import { findLineRight, isWithinGap } from '../layout/neighbors';
 import { type Block, getBlockAt, getSpanText, type Span } from '../layout/page';
 import type { Candidate, Evidence } from '../scoring';
-import { getLabelPrefixLength } from '../vocabulary/labels';
+import { COURSE_IDENTIFIER, getLabelPrefixLength } from '../vocabulary/labels';
 import type { AnalyzedPage } from './analyzePage';
 import {
   createTitleCandidate,
   DISPLAY_FONT_RATIO,
   findBlockBelow,
   isUnexplained,
+  TITLE_EVIDENCE,
 } from './titleCandidate';
 import { isTitleCase, trimTitle } from './titleText';
 
@@ -15,13 +16,14 @@ const POSSIBLE_SUBTITLE: Evidence = {
   score: 0.75,
   reason: 'The title may continue on the next line',
 };
-const POSSIBLE_SERIES: Evidence = { score: 0.7, reason: 'Shows more than one title' };
 
 const SUBTITLE_FONT_RATIO = 0.8;
 /** Gaps, as multiples of the font size. */
 const MAX_WRAP_GAP = 1.2;
 const MAX_HEADING_GAP = 3;
 const UNFINISHED_END = /(?:[:&–—-]| (?:and|for|in|of|the|to|with))$/;
+const LABEL_OR_NUMBER = /[:\d]/;
+const CONJUNCTION = /^(?:and|&)$/i;
 const CONTINUING_START = /^(?:and|for|in|of|the|to|with|&) (?:the |an? )?[A-Z]/;
 
 /** Whether `block` belongs to another label or to a table row. */
@@ -29,6 +31,7 @@ function isOtherField(page: AnalyzedPage, block: Block, titleBlock: Block): bool
   const isValue = page.labeledValues.some(({ start }) => start === block.start);
   return (
     isValue ||
+    COURSE_IDENTIFIER.test(block.text) ||
     (getLabelPrefixLength(titleBlock.text) > 0 && block.text.includes(': ')) ||
     findLineRight(page, block.firstLine) !== undefined
   );
@@ -42,6 +45,9 @@ export function checkContinuation(
 ): Candidate<string> {
   const block = getBlockAt(page, title.start);
   const below = findBlockBelow(page, block);
+  if ([...block.lines, ...(below?.lines ?? [])].some(({ text }) => CONJUNCTION.test(text))) {
+    return { ...title, evidence: [...title.evidence, TITLE_EVIDENCE.severalTitles] };
+  }
   if (!below || block.end - title.end > 5 || isOtherField(page, below, block)) {
     return title;
   }
@@ -60,8 +66,9 @@ export function checkContinuation(
     return title;
   }
   if (below.fontSize > DISPLAY_FONT_RATIO * block.fontSize) {
-    return createTitleCandidate(page, below, POSSIBLE_SERIES)[0] ?? title;
+    return createTitleCandidate(page, below, TITLE_EVIDENCE.severalTitles)[0] ?? title;
   }
-  const isSubtitle = isSimilarSize && (isWrapped || isDisplayText);
+  const isSubtitle =
+    isSimilarSize && (isWrapped || isDisplayText || !LABEL_OR_NUMBER.test(below.text));
   return isSubtitle ? { ...title, evidence: [...title.evidence, POSSIBLE_SUBTITLE] } : title;
 }

@@ -5,11 +5,12 @@ import { isCapitalized, joinTerms, MINOR_WORDS, takeUntil } from '../vocabulary/
 
 export const MAX_TITLE_LENGTH = 220;
 
+/** A code before the title, such as "NUR-214:". The name of a standard, such as "ICD-10", is kept. */
 const COURSE_CODE = new RegExp(
   `^${joinTerms`
     (?:${ACTIVITY_NOUN} )?(?:#|No\.? ?)[\w.-]+, (?:Course|Activity) [A-Z-]*\d[\w.-]*,
     (?!COVID|ICD|DSM|USP|ASC|ISO|OSHA|NFPA|GASB|IRC|SAS|IFRS|ASCE|NEC)[A-Z]{1,6}[ -]?\d{3,6}(?:[.-]\w+){0,2}[A-Za-z]?,
-    [A-Z]{2,6}-\d+-\d+, \d{4,7}(?=:| [-–—])(?<!^20\d\d)`}(?: ?[:–—-])? `,
+    [A-Z]{2,6}-\d+-\d+, [A-Z]{1,3}\d{2}-\d{3}, \d{4,7}(?=:| [-–—])(?<!^20\d\d)`}(?: ?[:–—-])? `,
 );
 const DATE_START = String.raw`(?:${MONTH}\.? \d{1,2}\b|\d{1,4}[/-]\d{1,2}[/-]\d|\d{1,2}\w{0,2} (?:day |of )*${MONTH}\b|(?:mon|tues|wednes|thurs|fri|satur|sun)day\b)`;
 
@@ -23,6 +24,8 @@ const TITLE_END = new RegExp(
     \s\((?:live|online|recorded|on[ -]demand|self-study|home study|webinar|enduring|virtual|in[ -]person)\b`,
   'i',
 );
+const SUBTITLE_START = /^:? [A-Z]/;
+const SENTENCE_END = /[a-z0-9)]{2}[.;]$/;
 const QUOTED_TEXT = /^(?:[“"]([^“”"]{3,220})[”"]|[‘']([^‘]{3,220})[’'](?![a-z]))/;
 
 function trimEnd(text: string): string {
@@ -39,7 +42,7 @@ export const startsWithQuote = (text: string) => QUOTED_TEXT.test(text);
 export function trimTitle(page: Page, span: Span): Span {
   const text = getSpanText(page, span).slice(0, MAX_TITLE_LENGTH);
   const quotation = QUOTED_TEXT.exec(text);
-  const isWhollyQuoted = quotation && !/^:? [A-Z]/.test(text.slice(quotation[0].length));
+  const isWhollyQuoted = quotation && !SUBTITLE_START.test(text.slice(quotation[0].length));
   const title = isWhollyQuoted ? (quotation[1] ?? quotation[2]!) : takeUntil(text, TITLE_END);
   const start = span.start + (isWhollyQuoted ? 1 : 0);
   const codeLength = COURSE_CODE.exec(title)?.[0].length ?? 0;
@@ -56,7 +59,7 @@ export function readCapitalizedRun(page: Page, { start, end }: Span): Span {
       break;
     }
     offset += word.length + 1;
-    if (/[a-z0-9)]{2}[.;]$/.test(word) && word !== 'vs.') {
+    if (SENTENCE_END.test(word) && word !== 'vs.') {
       break;
     }
   }

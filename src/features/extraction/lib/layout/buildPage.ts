@@ -23,6 +23,10 @@ const BODY_FONT_QUANTILE = 0.4;
 const MIN_PROSE_LENGTH = 55;
 const MIN_WRAPPED_LENGTH = 35;
 const LETTERHEAD_BOTTOM = 0.18;
+/** Two lowercase words in a row, which a title rarely has. */
+const LOWERCASE_WORDS = / [a-z]{4,} [a-z]{2,} /;
+const SHORT_LABEL_PREFIX = /^[^:]{1,25}: /;
+const THREE_WORD_START = /^[A-Z\d]\S* \S+ \S/;
 
 const getWidth = (line: Line) => line.right - line.left;
 
@@ -59,7 +63,7 @@ function isTableRow(lines: Line[], previous: Line, line: Line): boolean {
 /** A short line wraps only inside a table cell; elsewhere the next line is a new item. */
 function isCellOrLongLine(lines: Line[], previous: Line, line: Line): boolean {
   if (getLabelPrefixLength(previous.text) > 0) {
-    return previous.text.length > MIN_PROSE_LENGTH && !/^[^:]{1,25}: /.test(line.text);
+    return previous.text.length > MIN_PROSE_LENGTH && !SHORT_LABEL_PREFIX.test(line.text);
   }
   return previous.text.length > MIN_WRAPPED_LENGTH || findRowLines({ lines }, previous).length > 0;
 }
@@ -69,12 +73,11 @@ const isLetterhead = (previous: Line, line: Line) =>
   previous.top < LETTERHEAD_BOTTOM &&
   ORGANIZATION_WORD.test(previous.text) &&
   !isUnfinished(previous) &&
-  /^[A-Z\d]\S* \S+ \S/.test(line.text) &&
+  THREE_WORD_START.test(line.text) &&
   !hasOnlyWords(line.text, GENERIC_ORGANIZATION_WORDS);
 
 function isWrappedLine(lines: Line[], previous: Line, line: Line, bodyFontSize: number): boolean {
-  const isProse =
-    previous.text.length > MIN_PROSE_LENGTH && / [a-z]{4,} [a-z]{2,} /.test(previous.text);
+  const isProse = previous.text.length > MIN_PROSE_LENGTH && LOWERCASE_WORDS.test(previous.text);
   const pitch = (getCenterY(line) - getCenterY(previous)) / previous.fontSize;
   const startsValue = getLabelPrefixLength(line.text) > 0 || (line.isLabel && !isProse);
   const isDisplayText = line.fontSize > DISPLAY_FONT_RATIO * bodyFontSize;
@@ -147,5 +150,6 @@ export function buildPage(content: PageContent, pageIndex: number): Page {
   }
   const text = blocks.map((block) => block.text).join('\n');
   const aspectRatio = content.width / content.height;
-  return { pageIndex, aspectRatio, text, lines, blocks, bodyFontSize };
+  const hasOcr = content.ocrLines.length > 0;
+  return { pageIndex, aspectRatio, text, lines, blocks, bodyFontSize, hasOcr };
 }

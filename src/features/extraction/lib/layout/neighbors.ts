@@ -8,7 +8,7 @@ type Lines = Pick<Page, 'lines'>;
 export const hasHorizontalOverlap = (first: Fragment, second: Fragment) =>
   first.left < second.right && second.left < first.right;
 
-export const getVerticalGap = (first: Fragment, second: Fragment) =>
+const getVerticalGap = (first: Fragment, second: Fragment) =>
   Math.max(first.top, second.top) - Math.min(first.bottom, second.bottom);
 
 /** The tolerance grows with the distance, because the rows of a photo are rarely level. */

@@ -51,6 +51,8 @@ export interface Page {
   lines: Line[];
   blocks: Block[];
   bodyFontSize: number;
+  /** Whether OCR has read the page, so that `lines` includes the text of its pictures. */
+  hasOcr: boolean;
 }
 
 export const getCenterY = (fragment: Fragment) => (fragment.top + fragment.bottom) / 2;
@@ -91,7 +93,7 @@ export const getBlockAt = (page: Page, offset: number) => findSpanAt(page.blocks
 export const getLineAt = (page: Page, offset: number) =>
   findSpanAt(getBlockAt(page, offset).lines, offset);
 
-export function getSpanLines(page: Page, span: Span): Line[] {
+function getSpanLines(page: Page, span: Span): Line[] {
   const lines: Line[] = [];
   for (let offset = span.start; offset < span.end; offset = lines.at(-1)!.end + 1) {
     lines.push(getLineAt(page, offset));

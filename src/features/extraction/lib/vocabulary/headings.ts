@@ -1,4 +1,4 @@
-import { compileTerms, createWordSet, hasOnlyWords } from './terms';
+import { compileTerms, createWordSet, hasOnlyWords, MINOR_WORDS, splitWords } from './terms';
 
 export const HEADING_WORDS = createWordSet(`
   accomplishment complete receipt awarded certifies completed diploma original duplicate verified accredited achievement acknowledgment activity ama and approved attendance attendee attestation award
@@ -16,3 +16,12 @@ const HEADING_PHRASE = compileTerms`
 /** Whether `text` names the kind of document, such as "Certificate of Completion". */
 export const isHeading = (text: string) =>
   text.length < 90 && (hasOnlyWords(text, HEADING_WORDS) || HEADING_PHRASE.test(text));
+
+const MAX_HEADING_WORD_COUNT = 3;
+
+/** Whether `text` is short and at least half heading words, such as "Proof of Study". */
+export function resemblesHeading(text: string): boolean {
+  const words = splitWords(text).filter((word) => !MINOR_WORDS.has(word));
+  const headingWordCount = words.filter((word) => HEADING_WORDS.has(word)).length;
+  return words.length <= MAX_HEADING_WORD_COUNT && headingWordCount >= words.length / 2;
+}

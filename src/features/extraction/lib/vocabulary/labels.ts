@@ -1,4 +1,4 @@
-import { compileExactTerms, createWordSet, hasOnlyWords, joinTerms } from './terms';
+import { compileExactTerms, compileTerms, createWordSet, hasOnlyWords, joinTerms } from './terms';
 
 export const ACTIVITY_NOUN = joinTerms`
   course, activity, program(?:me)?, session, seminar, webinar, webcast, workshop, event, class,
@@ -11,13 +11,19 @@ const ACTIVITY_QUALIFIER = joinTerms`
 const ACTIVITY = `(?:${ACTIVITY_QUALIFIER} )?${ACTIVITY_NOUN}(?: ?(?:/|or) ?${ACTIVITY_NOUN})?`;
 
 export const TITLE_LABEL = compileExactTerms`
-  title, what, certification, (?:learning )?(?:item|content|assignment) (?:title|name), learning item, ${ACTIVITY}(?: (?:title|name|topic))?(?: (?:completed|attended|taken))?,
+  title, what, certification, (?:learning )?(?:item|content|assignment|resource) (?:title|name), (?:learning )?item,
+  learning experience, ${ACTIVITY_QUALIFIER} title, title of ${ACTIVITY_QUALIFIER},
+  ${ACTIVITY}(?: (?:title|name|topic))?(?: (?:completed|attended|taken))?,
   (?:title|name) of (?:the )?${ACTIVITY}, (?:subject(?: matter)?|topic) ?/ ?title,
   title ?/ ?(?:subject|topic), ${ACTIVITY} (?:code|number|no\.?|#) (?:and|&|/) (?:title|name),
   ${ACTIVITY} (?:title|name) (?:and|&|/) (?:code|number|no\.?|#)`;
 
 /** Introduces the title on some certificates and the category on others. */
 export const SUBJECT_LABEL = compileExactTerms`topic, subject, subject matter, re`;
+
+/** Starts a line that gives the number of the course. */
+export const COURSE_IDENTIFIER = compileTerms`
+  ^(?:acpe )?uan, ^${ACTIVITY_NOUN} (?:id|code|number|no\.?|#)`;
 
 const PROVIDER_NOUN = joinTerms`provider, sponsor, organi[sz]er, issuer, host, vendor`;
 const PROVIDER_QUALIFIER = joinTerms`${ACTIVITY_QUALIFIER}, ${ACTIVITY_NOUN}, authorized, registered`;
@@ -26,10 +32,10 @@ export const PROVIDING_VERB = joinTerms`
   awarded, produced, given, granted`;
 
 export const PROVIDER_LABEL = compileExactTerms`
-  (?:${PROVIDER_QUALIFIER} ){0,2}${PROVIDER_NOUN}(?: ?/ ?${PROVIDER_NOUN})?(?: name| organi[sz]ation)?,
+  (?:${PROVIDER_QUALIFIER} ){0,2}${PROVIDER_NOUN}(?: ?/ ?(?:${PROVIDER_NOUN}|company))?(?: name| unit| organi[sz]ation)?,
   name of (?:the )?(?:${PROVIDER_QUALIFIER} ){0,2}${PROVIDER_NOUN}, provider of record, from,
   (?:${ACTIVITY_NOUN} |credit )?${PROVIDING_VERB} by,
-  (?:sponsoring|issuing|providing|training|presenting|host|awarding) (?:organi[sz]ation|agency|body|institution|entity)`;
+  (?:sponsoring|issuing|providing|training|presenting|host|awarding|offering|accredited) (?:organi[sz]ation|agency|authority|body|institution|entity)`;
 
 export const HOLDER_LABEL = compileExactTerms`
   name, full name, who, (?:awarded|presented|issued|granted) to,
@@ -61,14 +67,20 @@ export const LABEL_WORDS = createWordSet(`
 
 const MAX_LABEL_LENGTH = 48;
 
-/** Removes a leading translation, list marker or acronym, the trailing colon and a parenthetical such as "(s)" or "(MM/DD/YYYY)". */
-export const trimLabel = (text: string) =>
-  text
-    .replace(
-      /^[^/\d]+ \/ |^[A-Z\d][.)] |^[A-Z]{3,5} (?=[A-Z][a-z]+ \w+:$)| ?\([^()]{0,30}\)| ?[:.]$/g,
-      '',
-    )
-    .trim();
+const LABEL_DECORATION = new RegExp(
+  [
+    /^[^/\d]+ \/ /, // A translation: "Curso / Course"
+    /^[A-Z\d][.)] /, // A list marker: "3. Program"
+    /^[A-Z]{3,5} (?=[A-Z][a-z]+ \w+:$)/, // An acronym: "CTLE Activity Title:"
+    / ?\([^()]{0,30}\)/, // A parenthesis: "Date (MM/DD/YYYY)"
+    / ?[:.]$/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+  'g',
+);
+
+export const trimLabel = (text: string) => text.replace(LABEL_DECORATION, '').trim();
 
 const LABEL_ENDING =
   /^(?:[a-z]+ ){0,3}(?:address|by|code|date|from|id|name|no|number|on|score|to)$/i;
@@ -77,7 +89,7 @@ const FIELD_LABELS = [TITLE_LABEL, PROVIDER_LABEL, HOLDER_LABEL, CATEGORY_LABEL]
 
 /** Whether `text` is a caption without a value, such as "Date completed". */
 export function isLabel(text: string): boolean {
-  if (text.length > MAX_LABEL_LENGTH || DOCUMENT_HEADING.test(text)) {
+  if (text.length > MAX_LABEL_LENGTH || text === 'and' || DOCUMENT_HEADING.test(text)) {
     return false;
   }
   const label = trimLabel(text);

@@ -1,3 +1,4 @@
+import { ACTIVITY_NOUN } from './labels';
 import { US_STATE } from './regions';
 import { compileTerms, createWordSet, joinTerms } from './terms';
 
@@ -8,17 +9,17 @@ export const ORGANIZATION_WORD = compileTerms`
   cooperative, corp(?:oration)?, council, district, federation, foundation, guild, hospitals?, inc,
   institut[eo]?, laborator(?:y|ies), league, llc, llp, ltd, pllc, network, organi[sz]ation, partners,
   publishing, school of, seminars, society, universi(?:ty|dad), department of, office of, division of,
-  state bar, bar of, chapter, health system`;
+  state bar, bar of, chapter, study club, health system`;
 
 /** A word that makes a name an organization's when it ends the name. */
-export const ORGANIZATION_SUFFIX = new RegExp(
+const ORGANIZATION_SUFFIX = new RegExp(
   String.raw`\S ${joinTerms`
-    education, learning, training, ce, ceu, cle, cme, cne, cpe, cpd, pd, ed, online, group, services?,
+    education, learning, training, ce, ceu, cle, cme, cne, cpe, cpd, pdh?, ed, online, group, services?,
     solutions, systems?, resources, health, healthcare, medicine, forum, school, schools, studio, labs?,
     press, media, communications, exchange, hub, works, workshops, webinars, courses, programs?, project,
     agency, division, department, office, board, bar, advisors, educators, international, global,
     direct, connect, campus, library, trust, union, fund, co, partnership, initiative, rescue, ems,
-    development, studies, conferences, sciences, section, compliance, roundtable, circle`}\.?$|\w\.(?:com|org|net|edu)$`,
+    development, studies, conferences, sciences, section, compliance, roundtable`}\.?$|\w\.(?:com|org|net|edu)$`,
   'i',
 );
 
@@ -34,6 +35,8 @@ export const GENERIC_ORGANIZATION_WORDS = createWordSet(`
 export const EMPLOYER_OR_VENUE = compileTerms`
   hospital, medical center, clinic, school district, (?:elementary|middle|high) school, hotel, resort, inn,
   (?:convention|conference|civic|community) cent(?:er|re), llp, pharmaceuticals?, credit union, bank`;
+
+export const ROOM_WORD = compileTerms`(?:ball)?room, auditorium, hall, amphitheat(?:er|re)`;
 
 /** A body that accredits providers or licenses the holder. */
 export const ACCREDITOR = compileTerms`
@@ -57,9 +60,24 @@ export const WELL_KNOWN_PROVIDERS = `
   .trim()
   .split(/;\s+/);
 
+/** A word with a common English suffix, which a coined name rarely has. */
+const COMMON_WORD = '[a-z]+(?:ship|ing|[st]ion|ment|[ae]nce|ity|ness|ics?|ive|als?|ary|ogy)';
+
 const EVENT_OR_PROGRAM = compileTerms`
   (?:annual|spring|summer|fall|winter|20\d\d) (?:\S+ ){0,3}(?:academy|forum|institute|review|training)(?: 20\d\d)?$,
-  ^continuing .* education$`;
+  ^continuing .* education$, ^(?:${COMMON_WORD} ){1,3}(?:forum|roundtable)$`;
 
 export const isOrganizationName = (text: string) =>
   (ORGANIZATION_WORD.test(text) || ORGANIZATION_SUFFIX.test(text)) && !EVENT_OR_PROGRAM.test(text);
+
+/** Two joined words, as in "TeachHarbor". A surname such as "MacLeod" has a shorter prefix. */
+const CAMEL_CASE_NAME = /^[A-Z][a-z]{3,}[A-Z][a-z]{2,}$/;
+
+export const isBrandName = (text: string) => CAMEL_CASE_NAME.test(text);
+
+const WORDMARK = /^[A-Za-z]{7,}(?: [A-Za-z]+)?$/;
+const SERIES_OR_MOTTO = compileTerms`
+  ${ACTIVITY_NOUN}, rounds, day, week, summit, forum, ^${COMMON_WORD}`;
+
+/** Whether `text` is a coined word, alone or with one more word. */
+export const isWordmark = (text: string) => WORDMARK.test(text) && !SERIES_OR_MOTTO.test(text);

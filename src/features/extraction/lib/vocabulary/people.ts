@@ -1,5 +1,5 @@
 import { ORGANIZATION_WORD } from './organizations';
-import { compileTerms, joinTerms } from './terms';
+import { compileExactTerms, compileTerms, joinTerms } from './terms';
 
 const POST_NOMINAL = joinTerms`
   RN, LPN, LVN, APRN, [ACDFP]{0,2}NP(?:-B?C)?, CRNA, CNM, CNS, CNA, [BM]SN, M\.?D, D\.?O, PA(?:-C)?, MBBS, DDS,
@@ -20,6 +20,14 @@ export const JOB_TITLE = compileTerms`
   director, president, dean, chair(?:person|man|woman)?, coordinator, administrator, manager, planner,
   instructor, presenter, facilitator, trainer, speaker, registrar, officer, secretary, founder, ceo,
   principal, superintendent, head of, lead, supervisor, educator, specialist, representative, signature`;
+
+export const SPEAKER_WORD = compileTerms`^(?:guest |keynote )?(?:speakers?|presenters?|instructors?(?=:)|faculty|featuring)`;
+
+const OCCUPATION = compileExactTerms`
+  (?:(?!the |an? |for |as )\S+ ){0,3}(?:nurse|practitioner|physician|assistant|therapist|pharmacist|technician|technologist|paramedic|counselor|worker|teacher|attorney|accountant|manager|director|coordinator)(?: i{1,3}| iv| \d)?`;
+
+/** "Staff Nurse II", which a label such as "Title" can also introduce. */
+export const isOccupation = (text: string) => OCCUPATION.test(text);
 
 export const hasPersonMarker = (text: string) =>
   NAME_WITH_POST_NOMINAL.test(text) || NAME_WITH_HONORIFIC.test(text);

@@ -1,4 +1,4 @@
-import { compileTerms, joinTerms } from './terms';
+import { compileExactTerms, compileTerms, joinTerms } from './terms';
 
 export const US_STATE = joinTerms`
   alabama, alaska, arizona, arkansas, california, colorado, connecticut, delaware, florida, georgia,
@@ -27,6 +27,10 @@ const DAY_FIRST_REGION = compileTerms`
   programme, licence, centre, organis(?:ation|ed|er), ltd, pty, gmbh, united kingdom, uk, england,
   scotland, wales, ireland, australia, new zealand, canada, india, south africa, europe(?:an)?, nhs,
   royal college, cpd`;
+
+const CITY_AND_STATE = compileExactTerms`(?:[a-z.]+ ){0,2}[a-z]+,\s(?:${US_STATE}|${US_STATE_CODE})`;
+
+export const isCityAndState = (text: string) => CITY_AND_STATE.test(text);
 
 export const hasUsCue = (text: string) => US_BODY.test(text) || US_ADDRESS.test(text);
 
