@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
+import { upsertRows } from '@/shared/database/bulkWrites';
 import type { Transaction } from '@/shared/database/dataStore';
 
 import { getFirstActivityId } from '../certificate/lib/contentAddress';
@@ -43,16 +44,13 @@ function updateActivityRow(
     .run();
 }
 
+export function saveLinks(transaction: Transaction, links: ActivityCredential[]): void {
+  const rows = links.map((link) => ({ ...link, ...transaction.getRowVersion(), deletedAt: null }));
+  upsertRows(transaction.database, activityCredentialTable, rows);
+}
+
 export function saveLink(transaction: Transaction, link: ActivityCredential): void {
-  const values = { hours: link.hours, ...transaction.getRowVersion(), deletedAt: null };
-  transaction.database
-    .insert(activityCredentialTable)
-    .values({ activityId: link.activityId, credentialId: link.credentialId, ...values })
-    .onConflictDoUpdate({
-      target: [activityCredentialTable.activityId, activityCredentialTable.credentialId],
-      set: values,
-    })
-    .run();
+  saveLinks(transaction, [link]);
 }
 
 export function deleteLink(
@@ -82,12 +80,13 @@ function replaceLinks(
       deleteLink(transaction, id, credentialId);
     }
   }
-  for (const link of links) {
-    const storedLink = storedLinks.find(({ credentialId }) => credentialId === link.credentialId);
-    if (storedLink === undefined || storedLink.hours !== link.hours) {
-      saveLink(transaction, { ...link, activityId: id });
-    }
-  }
+  const storedHoursById = new Map(storedLinks.map((link) => [link.credentialId, link.hours]));
+  saveLinks(
+    transaction,
+    links
+      .filter((link) => storedHoursById.get(link.credentialId) !== link.hours)
+      .map((link) => ({ ...link, activityId: id })),
+  );
 }
 
 function createActivityId(transaction: Transaction, certificateId: null | string): string {

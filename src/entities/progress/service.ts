@@ -5,17 +5,17 @@ import { selectCredentialTotals } from './lib/queries';
 import type { CredentialTotals } from './model';
 
 const getTotalsCache = memoizeByRuntime(() => ({
-  recordRevision: -1,
+  totalsRevision: -1,
   totalsList: [] as CredentialTotals[],
 }));
 
 /** `selectCredentialTotals`, run once for each change and shared by screens, reminders and widgets. */
 export function loadCredentialTotals(runtime: Runtime): CredentialTotals[] {
   const cache = getTotalsCache(runtime);
-  const { recordRevision } = runtime.store.revisions.getState();
-  if (cache.recordRevision !== recordRevision) {
+  const { totalsRevision } = runtime.store.revisions.getState();
+  if (cache.totalsRevision !== totalsRevision) {
     cache.totalsList = selectCredentialTotals(runtime.store.database);
-    cache.recordRevision = recordRevision;
+    cache.totalsRevision = totalsRevision;
   }
   return cache.totalsList;
 }

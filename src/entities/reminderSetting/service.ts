@@ -12,7 +12,7 @@ export function updateReminderSetting(
 ): void {
   const { database } = transaction;
   const setting = getReminderSetting(selectReminderSettings(database), credentialId);
-  const values = { ...setting, ...changes, ...transaction.getRowVersion(), deletedAt: null };
+  const values = { ...setting, ...changes, ...transaction.getSettingVersion(), deletedAt: null };
   database
     .insert(reminderSettingTable)
     .values(values)

@@ -11,6 +11,8 @@ export interface Transaction {
   createUuid(): string;
   /** Returns the version to store in each synced row that this transaction changes. */
   getRowVersion(): RowVersion;
+  /** `getRowVersion` for a row that no total depends on. */
+  getSettingVersion(): RowVersion;
   /** Records that merged rows up to `updatedAt` were written, so later local edits supersede them. */
   observeUpdatedAt(updatedAt: number): void;
 }
@@ -20,6 +22,8 @@ export interface Revisions {
   revision: number;
   /** Increments only after a commit that changed a synced table. */
   recordRevision: number;
+  /** Like `recordRevision`, but ignores a commit that changed only reminder settings. */
+  totalsRevision: number;
 }
 
 /** Drizzle commits when the callback returns, so an async callback would not be atomic. */
@@ -44,49 +48,64 @@ function loadReplica({ cryptography, database }: DataStoreServices) {
   return replica;
 }
 
-function createTransaction(services: DataStoreServices, onRecordChange: () => void): Transaction {
+function createTransaction(
+  services: DataStoreServices,
+  changedRevisions: Set<keyof Revisions>,
+): Transaction {
   const { clock, cryptography, database } = services;
   const nowMs = clock.getTimeMs();
   let rowVersion: null | RowVersion = null;
 
-  function observeUpdatedAt(updatedAt: number) {
+  function saveLastUpdatedAt(updatedAt: number) {
     const lastUpdatedAt = Math.max(loadReplica(services).lastUpdatedAt, updatedAt);
     database.update(replicaTable).set({ lastUpdatedAt }).run();
-    onRecordChange();
+    changedRevisions.add('recordRevision');
   }
 
   function createRowVersion(): RowVersion {
     const { deviceId, lastUpdatedAt } = loadReplica(services);
     const updatedAt = Math.max(nowMs, lastUpdatedAt + 1);
-    observeUpdatedAt(updatedAt);
+    saveLastUpdatedAt(updatedAt);
     return { updatedAt, updatedBy: deviceId };
   }
+
+  const getSettingVersion = () => (rowVersion ??= createRowVersion());
 
   return {
     database,
     nowMs,
     createUuid: () => cryptography.createUuid(),
-    getRowVersion: () => (rowVersion ??= createRowVersion()),
-    observeUpdatedAt,
+    getSettingVersion,
+    getRowVersion() {
+      changedRevisions.add('totalsRevision');
+      return getSettingVersion();
+    },
+    observeUpdatedAt(updatedAt) {
+      changedRevisions.add('totalsRevision');
+      saveLastUpdatedAt(updatedAt);
+    },
   };
 }
 
 export function createDataStore(services: DataStoreServices): DataStore {
   const { database } = services;
-  const revisions = createStore<Revisions>(() => ({ revision: 0, recordRevision: 0 }));
+  const revisions = createStore<Revisions>(() => ({
+    revision: 0,
+    recordRevision: 0,
+    totalsRevision: 0,
+  }));
   loadReplica(services);
 
   return {
     database,
     revisions,
     write(writeRows) {
-      let hasChangedRecords = false;
-      const transaction = createTransaction(services, () => (hasChangedRecords = true));
+      const changedRevisions = new Set<keyof Revisions>(['revision']);
+      const transaction = createTransaction(services, changedRevisions);
       const result = database.transaction(() => writeRows(transaction));
-      revisions.setState(({ revision, recordRevision }) => ({
-        revision: revision + 1,
-        recordRevision: hasChangedRecords ? recordRevision + 1 : recordRevision,
-      }));
+      revisions.setState((previous) =>
+        Object.fromEntries([...changedRevisions].map((name) => [name, previous[name] + 1])),
+      );
       return result;
     },
   };

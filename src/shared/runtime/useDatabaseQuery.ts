@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Revisions } from '../database/dataStore';
@@ -6,14 +8,31 @@ import { useRuntime } from './RuntimeContext';
 
 type Query<Result> = (database: Database) => Result;
 
+export interface QueryOptions {
+  /** Keeps the last result, for a screen that has saved and is about to close. */
+  isPaused?: boolean;
+}
+
 // React Compiler memoizes a call by its arguments, so the revision must be one of them.
 const runQuery = <Result>(query: Query<Result>, database: Database, _revision: number) =>
   query(database);
 
-function useRevisionQuery<Result>(query: Query<Result>, revisionName: keyof Revisions): Result {
+/** A screen without focus keeps its result, and catches up in the render that focuses it. */
+export function useRevisionQuery<Result>(
+  query: Query<Result>,
+  revisionName: keyof Revisions,
+  { isPaused = false }: QueryOptions = {},
+): Result {
   const { store } = useRuntime();
-  const revision = useStore(store.revisions, (revisions) => revisions[revisionName]);
-  return runQuery(query, store.database, revision);
+  const isLive = useIsFocused() && !isPaused;
+  const [revision, setRevision] = useState(() => store.revisions.getState()[revisionName]);
+  const liveRevision = useStore(store.revisions, (revisions) =>
+    isLive ? revisions[revisionName] : revision,
+  );
+  if (liveRevision !== revision) {
+    setRevision(liveRevision);
+  }
+  return runQuery(query, store.database, liveRevision);
 }
 
 /** Runs `query` again after every commit. */

@@ -1,6 +1,5 @@
-import { sql } from 'drizzle-orm';
-
 import { assertCanAddRecord } from '@/entities/entitlement/service';
+import { insertRows } from '@/shared/database/bulkWrites';
 import type { Transaction } from '@/shared/database/dataStore';
 
 import { activityCredentialTable, type ActivityDraft, activityTable } from '../model';
@@ -13,7 +12,7 @@ export interface NewActivity extends ActivityDraft {
 }
 
 /**
- * Inserts many activities through two prepared statements. No row, live or deleted, may have one of
+ * Inserts many activities in two statements. No row, live or deleted, may have one of
  * the ids. Throws `FreeLimitError` unless all of them fit.
  */
 export function insertActivities(transaction: Transaction, activities: NewActivity[]): void {
@@ -28,38 +27,29 @@ export function insertActivities(transaction: Transaction, activities: NewActivi
   );
 
   const rowVersion = transaction.getRowVersion();
-  const insertActivity = database
-    .insert(activityTable)
-    .values({
-      id: sql.placeholder('id'),
-      title: sql.placeholder('title'),
-      provider: sql.placeholder('provider'),
-      hours: sql.placeholder('hours'),
-      completedOn: sql.placeholder('completedOn'),
-      category: sql.placeholder('category'),
-      categorySplit: sql.placeholder('categorySplit'),
-      notes: sql.placeholder('notes'),
-      certificateId: sql.placeholder('certificateId'),
+  const createSyncValues = ({ updatedAt = rowVersion.updatedAt }: NewActivity) => ({
+    ...rowVersion,
+    updatedAt,
+    deletedAt: null,
+  });
+  insertRows(
+    database,
+    activityTable,
+    activities.map((activity) => ({
+      ...activity,
       createdAt: nowMs,
-      updatedAt: sql.placeholder('updatedAt'),
-      updatedBy: rowVersion.updatedBy,
-    })
-    .prepare();
-  const insertLink = database
-    .insert(activityCredentialTable)
-    .values({
-      activityId: sql.placeholder('activityId'),
-      credentialId: sql.placeholder('credentialId'),
-      hours: sql.placeholder('hours'),
-      updatedAt: sql.placeholder('updatedAt'),
-      updatedBy: rowVersion.updatedBy,
-    })
-    .prepare();
-
-  for (const { links, updatedAt = rowVersion.updatedAt, ...activity } of activities) {
-    insertActivity.run({ ...activity, updatedAt });
-    for (const link of links) {
-      insertLink.run({ ...link, activityId: activity.id, updatedAt });
-    }
-  }
+      ...createSyncValues(activity),
+    })),
+  );
+  insertRows(
+    database,
+    activityCredentialTable,
+    activities.flatMap((activity) =>
+      activity.links.map((link) => ({
+        ...link,
+        activityId: activity.id,
+        ...createSyncValues(activity),
+      })),
+    ),
+  );
 }

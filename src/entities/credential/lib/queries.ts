@@ -21,7 +21,8 @@ const cycleColumns = {
   carriedInHours: credentialCycleTable.carriedInHours,
 };
 
-function selectCredentialsById(database: Database, id?: string): Credential[] {
+/** Includes archived credentials. Sorted by name. `id` restricts it to one credential. */
+export function selectCredentials(database: Database, id?: string): Credential[] {
   const cycleRows = database
     .select({ credentialId: credentialCycleTable.credentialId, ...cycleColumns })
     .from(credentialCycleTable)
@@ -55,13 +56,8 @@ function selectCredentialsById(database: Database, id?: string): Credential[] {
     });
 }
 
-/** Includes archived credentials. Sorted by name. */
-export function selectCredentials(database: Database): Credential[] {
-  return selectCredentialsById(database);
-}
-
 export function selectCredential(database: Database, id: string): Credential | null {
-  return selectCredentialsById(database, id)[0] ?? null;
+  return selectCredentials(database, id)[0] ?? null;
 }
 
 export function countCredentials(database: Database): number {

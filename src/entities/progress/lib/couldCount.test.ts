@@ -10,6 +10,7 @@ import {
   getCategoryAdditions,
   revertLinkPlan,
   selectCandidates,
+  selectCandidateSummary,
 } from './couldCount';
 
 async function createFixture() {
@@ -42,6 +43,19 @@ it('selects unlinked activities whose dates fit, whatever their category', async
     'Before the Texas cycle',
   ]);
   expect(describeCandidates(loadCandidates())).toBe('3 activities (6 h)');
+});
+
+it('summarizes the candidates and whether one is in a cycle with a deficit', async () => {
+  const { loadCredential, store } = await createFixture();
+  const credential = loadCredential();
+  const selectSummary = (shortCycles) =>
+    selectCandidateSummary(store.database, { credential }, shortCycles);
+  expect(selectSummary(credential.cycles)).toEqual({
+    activityCount: 3,
+    totalHours: 6,
+    canReduceDeficit: true,
+  });
+  expect(selectSummary([]).canReduceDeficit).toBe(false);
 });
 
 it('restricts the candidates to activityIds', async () => {

@@ -1,11 +1,11 @@
-import { and, between, desc, notInArray, or } from 'drizzle-orm';
+import { and, between, count, desc, notInArray, or, sql } from 'drizzle-orm';
 
 import { getCategoryHours } from '@/entities/activity/lib/categoryHours';
 import { selectLinkedActivityIds } from '@/entities/activity/lib/linkedActivityIds';
 import { matchCredential } from '@/entities/activity/lib/matching';
 import { isLiveActivity } from '@/entities/activity/lib/queries';
 import { type Activity, activityTable } from '@/entities/activity/model';
-import { deleteLink, saveLink } from '@/entities/activity/service';
+import { deleteLink, saveLinks } from '@/entities/activity/service';
 import { getDistinctCategories } from '@/entities/category/lib/categoryOptions';
 import type { CategoryId } from '@/entities/category/model';
 import { isInCycle } from '@/entities/credential/lib/cycleDates';
@@ -34,36 +34,66 @@ export interface CategoryAddition {
   categories: CategoryId[];
 }
 
+export interface CandidateSummary {
+  activityCount: number;
+  totalHours: number;
+}
+
+function isInAnyCycle(cycles: Cycle[]) {
+  const { completedOn } = activityTable;
+  const conditions = cycles.map(({ cycleEnd, cycleStart }) =>
+    between(completedOn, cycleStart, cycleEnd),
+  );
+  return or(...conditions) ?? sql`false`;
+}
+
+function isCandidate(database: Database, { activityIds, credential, cycle }: CandidateFilter) {
+  const { id } = activityTable;
+  return and(
+    isLiveActivity,
+    credential.archivedAt === null ? isInAnyCycle(cycle ? [cycle] : credential.cycles) : sql`false`,
+    notInArray(id, selectLinkedActivityIds(database, credential.id)),
+    activityIds && sql`${id} in (select value from json_each(${JSON.stringify(activityIds)}))`,
+  );
+}
+
 /** Returns the activities whose dates fit `credential` and that have no link to it, newest first. */
-export function selectCandidates(
-  database: Database,
-  { activityIds, credential, cycle }: CandidateFilter,
-): Candidate[] {
-  if (credential.archivedAt !== null) {
-    return [];
-  }
+export function selectCandidates(database: Database, filter: CandidateFilter): Candidate[] {
   const { category, categorySplit, completedOn, hours, id, title } = activityTable;
-  const cycles = cycle ? [cycle] : credential.cycles;
-  const candidates = database
+  return database
     .select({ category, categorySplit, completedOn, hours, id, title })
     .from(activityTable)
-    .where(
-      and(
-        isLiveActivity,
-        or(...cycles.map(({ cycleEnd, cycleStart }) => between(completedOn, cycleStart, cycleEnd))),
-        notInArray(id, selectLinkedActivityIds(database, credential.id)),
-      ),
-    )
+    .where(isCandidate(database, filter))
     .orderBy(desc(completedOn), id)
     .all();
-  const allowedIds = activityIds && new Set(activityIds);
-  return allowedIds ? candidates.filter((candidate) => allowedIds.has(candidate.id)) : candidates;
+}
+
+/** Totals `selectCandidates` in SQLite, or returns null for none. `shortCycles` have a deficit. */
+export function selectCandidateSummary(
+  database: Database,
+  filter: CandidateFilter,
+  shortCycles: Cycle[],
+) {
+  const row = database
+    .select({
+      activityCount: count(),
+      totalHours: sql<number>`total(round(${activityTable.hours} * 100)) / 100`,
+      canReduceDeficit: sql`max(${isInAnyCycle(shortCycles)})`.mapWith(Boolean),
+    })
+    .from(activityTable)
+    .where(isCandidate(database, filter))
+    .get();
+  return row?.activityCount ? row : null;
 }
 
 /** "3 activities (6 h)" */
+export function describeCandidateSummary({ activityCount, totalHours }: CandidateSummary): string {
+  return `${formatCount(activityCount, 'activity', 'activities')} (${formatHours(totalHours)})`;
+}
+
 export function describeCandidates(candidates: Candidate[]): string {
   const totalHours = sumHours(candidates.map((candidate) => candidate.hours));
-  return `${formatCount(candidates.length, 'activity', 'activities')} (${formatHours(totalHours)})`;
+  return describeCandidateSummary({ activityCount: candidates.length, totalHours });
 }
 
 /** Returns the categories that each cycle lacks for `candidates` to auto-match it. */
@@ -94,9 +124,10 @@ export interface LinkPlan {
 
 export function applyLinkPlan(transaction: Transaction, plan: LinkPlan): void {
   const { additions, candidates, credentialId } = plan;
-  for (const { id } of candidates) {
-    saveLink(transaction, { activityId: id, credentialId, hours: null });
-  }
+  saveLinks(
+    transaction,
+    candidates.map(({ id }) => ({ activityId: id, credentialId, hours: null })),
+  );
   for (const { categories, cycle } of additions) {
     addCountedCategories(transaction, credentialId, cycle, categories);
   }

@@ -3,8 +3,7 @@ import { getCategoryKey } from '@/entities/category/lib/categoryName';
 import { getCycleEnd, isInCycle } from '@/entities/credential/lib/cycleDates';
 import type { Credential, Cycle } from '@/entities/credential/model';
 import { addMonths } from '@/shared/lib/calendarDate';
-import { groupBy } from '@/shared/lib/groupBy';
-import { subtractHours, sumHours } from '@/shared/lib/hours';
+import { fromHundredths, subtractHours, sumHours, toHundredths } from '@/shared/lib/hours';
 
 import type {
   AnnualRequirement,
@@ -32,22 +31,26 @@ function createRequirement(requiredHours: number, earnedHours: number): Requirem
 }
 
 function getCategoryRequirements(cycle: Cycle, credits: Credit[]): CategoryRequirement[] {
-  const parts = credits.flatMap((credit) => getCategoryHours(credit, credit.creditedHours));
-  const partsByKey = groupBy(parts, (part) => getCategoryKey(part.category));
   const rowsByKey = new Map(
     cycle.categoryMinimums
       .filter((minimum) => minimum.hours > 0)
-      .map((minimum) => [getCategoryKey(minimum.category), minimum]),
+      .map(({ category, hours }) => [
+        getCategoryKey(category),
+        { category, requiredHours: hours, earnedHundredths: 0 },
+      ]),
   );
-  for (const [key, [firstPart]] of partsByKey) {
-    if (firstPart && !rowsByKey.has(key)) {
-      rowsByKey.set(key, { category: firstPart.category, hours: 0 });
+  for (const credit of credits) {
+    for (const { category, hours } of getCategoryHours(credit, credit.creditedHours)) {
+      const key = getCategoryKey(category);
+      const row = rowsByKey.get(key) ?? { category, requiredHours: 0, earnedHundredths: 0 };
+      row.earnedHundredths += toHundredths(hours);
+      rowsByKey.set(key, row);
     }
   }
-  return [...rowsByKey].map(([key, { category, hours }]) => {
-    const earnedHours = sumHours((partsByKey.get(key) ?? []).map((part) => part.hours));
-    return { category, ...createRequirement(hours, earnedHours) };
-  });
+  return [...rowsByKey.values()].map(({ category, requiredHours, earnedHundredths }) => ({
+    category,
+    ...createRequirement(requiredHours, fromHundredths(earnedHundredths)),
+  }));
 }
 
 function getAnnualRequirements(cycle: Cycle, credits: Credit[]): AnnualRequirement[] {

@@ -1,11 +1,17 @@
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
+import { type QueryOptions, useRevisionQuery } from '@/shared/runtime/useDatabaseQuery';
 
 import type { CredentialTotals } from '../model';
 import { loadCredentialTotals } from '../service';
+import { selectCredentialTotals } from './queries';
 
 /** Includes archived credentials. Sorted by name. */
-export function useCredentialTotals(): CredentialTotals[] {
+export function useCredentialTotals(options?: QueryOptions): CredentialTotals[] {
   const runtime = useRuntime();
-  return useRecordQuery(() => loadCredentialTotals(runtime));
+  return useRevisionQuery(() => loadCredentialTotals(runtime), 'totalsRevision', options);
+}
+
+/** Reads only this credential's activities. Returns undefined for an unknown or deleted `id`. */
+export function useTotalsOfCredential(id: string): CredentialTotals | undefined {
+  return useRevisionQuery((database) => selectCredentialTotals(database, id), 'totalsRevision')[0];
 }

@@ -2,34 +2,35 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { isInCycle } from '@/entities/credential/lib/cycleDates';
 import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
 import { Card } from '@/shared/ui/Card';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 
-import { type CandidateFilter, describeCandidates, selectCandidates } from '../lib/couldCount';
-import { useCredentialTotals } from '../lib/useCredentialTotals';
+import {
+  type CandidateFilter,
+  describeCandidateSummary,
+  selectCandidateSummary,
+} from '../lib/couldCount';
+import { useTotalsOfCredential } from '../lib/useCredentialTotals';
 import { CouldCountSheet } from './CouldCountSheet';
 
 /** Renders nothing without candidates, and one muted line when they would reduce no deficit. */
 export function CouldCountOffer({ activityIds, credential, cycle }: CandidateFilter) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const candidates = useRecordQuery((database) =>
-    selectCandidates(database, { activityIds, credential, cycle }),
+  const shortCycles = (useTotalsOfCredential(credential.id)?.cycleTotals ?? [])
+    .filter((totals) => totals.deficitHours > 0)
+    .map((totals) => totals.cycle);
+  const summary = useRecordQuery((database) =>
+    selectCandidateSummary(database, { activityIds, credential, cycle }, shortCycles),
   );
-  const totals = useCredentialTotals().find((entry) => entry.credential.id === credential.id);
 
-  if (candidates.length === 0) {
+  if (summary === null) {
     return null;
   }
 
-  const isProminent = totals?.cycleTotals.some(
-    (cycleTotals) =>
-      cycleTotals.deficitHours > 0 &&
-      candidates.some((candidate) => isInCycle(cycleTotals.cycle, candidate.completedOn)),
-  );
-  const title = `${describeCandidates(candidates)} could count`;
+  const isProminent = summary.canReduceDeficit;
+  const title = `${describeCandidateSummary(summary)} could count`;
 
   return (
     <>
@@ -57,7 +58,8 @@ export function CouldCountOffer({ activityIds, credential, cycle }: CandidateFil
       {isSheetOpen && (
         <CouldCountSheet
           credential={credential}
-          candidates={candidates}
+          activityIds={activityIds}
+          cycle={cycle}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

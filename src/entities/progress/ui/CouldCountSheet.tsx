@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import { getCategoryName } from '@/entities/category/lib/categoryName';
 import { getDistinctCategories } from '@/entities/category/lib/categoryOptions';
-import type { Credential } from '@/entities/credential/model';
 import { formatDate } from '@/shared/lib/formatDate';
 import { formatHours } from '@/shared/lib/hours';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
 import { Button } from '@/shared/ui/Button';
 import { ActionList } from '@/shared/ui/lists/ActionList';
 import { CheckboxRow } from '@/shared/ui/lists/CheckboxRow';
@@ -17,24 +17,26 @@ import { writeWithUndo } from '@/shared/ui/toast/writeWithUndo';
 
 import {
   applyLinkPlan,
-  type Candidate,
+  type CandidateFilter,
   type CategoryAddition,
   describeCandidates,
   getCategoryAdditions,
   revertLinkPlan,
+  selectCandidates,
 } from '../lib/couldCount';
 
 /** A sheet is not virtualized, so it renders this many more rows at a time. */
 const PAGE_SIZE = 25;
 
-interface CouldCountSheetProps {
-  credential: Credential;
-  candidates: Candidate[];
+interface CouldCountSheetProps extends CandidateFilter {
   onClose: () => void;
 }
 
-export function CouldCountSheet({ candidates, credential, onClose }: CouldCountSheetProps) {
+export function CouldCountSheet({ activityIds, credential, cycle, onClose }: CouldCountSheetProps) {
   const { store } = useRuntime();
+  const candidates = useRecordQuery((database) =>
+    selectCandidates(database, { activityIds, credential, cycle }),
+  );
   const [excludedIds, setExcludedIds] = useState(new Set<string>());
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const selectedCandidates = candidates.filter(({ id }) => !excludedIds.has(id));

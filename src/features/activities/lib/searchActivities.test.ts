@@ -12,7 +12,12 @@ import {
 } from '@dev/testing/testRuntime';
 
 import { createListItems } from './listItems';
-import { type ActivityFilter, NO_CREDENTIAL, searchActivities } from './searchActivities';
+import {
+  type ActivityFilter,
+  NO_CREDENTIAL,
+  searchActivities,
+  selectPageStartDate,
+} from './searchActivities';
 
 let runtime: TestRuntime;
 
@@ -24,6 +29,20 @@ const getResults = (filter: ActivityFilter) => searchActivities(runtime.store.da
 const getTitles = (filter: ActivityFilter) =>
   getResults(filter).map(({ id }) => selectActivity(runtime.store.database, id)?.title);
 const getHours = (filter: ActivityFilter) => getResults(filter).map(({ hours }) => hours);
+
+describe('selectPageStartDate', () => {
+  it.each([
+    [1, '2026-12-01'],
+    [2, '2026-11-01'],
+    [3, '2026-11-01'],
+    [4, undefined],
+  ])('returns the start of the month of row %i', (minRowCount, expected) => {
+    for (const completedOn of ['2026-11-02', '2026-12-05', '2026-11-20']) {
+      addActivity(runtime, { completedOn });
+    }
+    expect(selectPageStartDate(runtime.store.database, minRowCount)).toBe(expected);
+  });
+});
 
 describe('searchActivities', () => {
   it.each([

@@ -1,4 +1,4 @@
-import { and, eq, gte, isNull, lte, notInArray, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, isNull, lte, notInArray, type SQL, sql } from 'drizzle-orm';
 
 import { getCategoryHours } from '@/entities/activity/lib/categoryHours';
 import { isLiveActivity } from '@/entities/activity/lib/queries';
@@ -27,7 +27,7 @@ export interface SearchResult {
   hours: number;
 }
 
-type ActivityTuple = [
+export type ActivityTuple = [
   id: string,
   completedOn: CalendarDate,
   creditedHours: number,
@@ -108,13 +108,36 @@ function getMatchingHours(
   return parts.length === 0 ? null : sumHours(parts.map((part) => part.hours));
 }
 
-/** Newest first. Every word of the query must occur in the title, the provider or the notes. */
-export function searchActivities(database: Database, filter: ActivityFilter): SearchResult[] {
+/**
+ * Returns the first day of the month that holds the `minRowCount`th newest activity, so that a page
+ * has whole months and their totals are right. Returns undefined when there are fewer activities.
+ */
+export function selectPageStartDate(
+  database: Database,
+  minRowCount: number,
+): CalendarDate | undefined {
+  const { completedOn } = activityTable;
+  const row = database
+    .select({ completedOn })
+    .from(activityTable)
+    .where(isLiveActivity)
+    .orderBy(desc(completedOn))
+    .limit(1)
+    .offset(minRowCount - 1)
+    .get();
+  return row && `${row.completedOn.slice(0, 7)}-01`;
+}
+
+/** Every word of the query must occur in the title, the provider or the notes. */
+export function filterActivityTuples(
+  tuples: ActivityTuple[],
+  filter: ActivityFilter,
+): SearchResult[] {
   const terms = getSearchKey(filter.query ?? '').split(' ');
   const hasEveryTerm = (key: string) => terms.every((term) => key.includes(term));
   const results: SearchResult[] = [];
 
-  for (const tuple of selectActivityTuples(database, filter)) {
+  for (const tuple of tuples) {
     const [id, completedOn, , text] = tuple;
     const isTextMatch = text === null || hasEveryTerm(getSearchKey(text));
     const hours = isTextMatch ? getMatchingHours(tuple, filter.category) : null;
@@ -123,4 +146,9 @@ export function searchActivities(database: Database, filter: ActivityFilter): Se
     }
   }
   return results;
+}
+
+/** Newest first. */
+export function searchActivities(database: Database, filter: ActivityFilter): SearchResult[] {
+  return filterActivityTuples(selectActivityTuples(database, filter), filter);
 }

@@ -3,11 +3,11 @@ import { useState } from 'react';
 
 import type { CategoryId } from '@/entities/category/model';
 import { selectCredential } from '@/entities/credential/lib/queries';
+import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
 import type { Database } from '@/shared/services/database';
 
 import type { DateFilter } from './dateFilter';
 import { NO_CREDENTIAL } from './searchActivities';
-import { useFocusedRecordQuery } from './useFocusedRecordQuery';
 
 export const NO_CREDENTIAL_OPTION = { value: NO_CREDENTIAL, label: 'No license' };
 
@@ -23,9 +23,7 @@ function selectCredentialOption(database: Database, id: unknown) {
 /** The credential lives in the route, so other screens can link to a filtered list. */
 export function useActivityFilters() {
   const { credentialId } = useLocalSearchParams<{ credentialId?: string }>();
-  const credential = useFocusedRecordQuery((database) =>
-    selectCredentialOption(database, credentialId),
-  );
+  const credential = useRecordQuery((database) => selectCredentialOption(database, credentialId));
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<CategoryId>();
   const [dates, setDates] = useState<DateFilter | null>(null);

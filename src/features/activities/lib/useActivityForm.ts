@@ -17,9 +17,12 @@ import { getLinkOptions } from './linkOptions';
 export type ActivityFormControl = Control<ActivityFormValues, unknown, ValidatedActivity>;
 
 /** `initialValues` is read once. `activityId` is set when a stored activity is edited. */
-export function useActivityForm(initialValues: InitialActivityValues, activityId?: string) {
+export function useActivityForm(
+  initialValues: InitialActivityValues,
+  { activityId, isSaveStarted }: { activityId?: string; isSaveStarted: boolean },
+) {
   const today = useToday();
-  const totalsList = useCredentialTotals();
+  const totalsList = useCredentialTotals({ isPaused: isSaveStarted });
   const credentials = totalsList.map((totals) => totals.credential);
   const [defaultValues] = useState(() => {
     const values = createFormValues(initialValues);

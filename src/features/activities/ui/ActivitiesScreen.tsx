@@ -7,10 +7,9 @@ import { StateView } from '@/shared/ui/StateView';
 import { TextButton } from '@/shared/ui/TextButton';
 import { useIsLargeText } from '@/shared/ui/useIsLargeText';
 
-import { createListItems } from '../lib/listItems';
-import { NO_CREDENTIAL, searchActivities } from '../lib/searchActivities';
+import { NO_CREDENTIAL } from '../lib/searchActivities';
 import { useActivityFilters } from '../lib/useActivityFilters';
-import { useFocusedRecordQuery } from '../lib/useFocusedRecordQuery';
+import { useListItems } from '../lib/useListItems';
 import { ActivityList } from './list/ActivityList';
 import { FilterBar } from './list/FilterBar';
 
@@ -26,10 +25,8 @@ export function ActivitiesScreen() {
   const filters = useActivityFilters();
   const { category, dates, query } = filters;
   const credentialId = filters.credential?.value;
-  const items = useFocusedRecordQuery((database) =>
-    createListItems(searchActivities(database, { query, credentialId, category, ...dates })),
-  );
-  const isEmpty = items?.length === 0;
+  const { items, loadOlderItems } = useListItems(filters);
+  const isEmpty = items.length === 0;
 
   if (isEmpty && !filters.isActive) {
     return (
@@ -76,12 +73,11 @@ export function ActivitiesScreen() {
         />
       ) : (
         // A new key returns the list to its top when the filter changes.
-        items && (
-          <ActivityList
-            key={JSON.stringify([query, credentialId, category, dates])}
-            items={items}
-          />
-        )
+        <ActivityList
+          key={JSON.stringify([query, credentialId, category, dates])}
+          items={items}
+          onEndReached={loadOlderItems}
+        />
       )}
     </TabScreen>
   );

@@ -77,14 +77,14 @@ export function ActivityForm({
   stagedFields = null,
   ...headerProps
 }: ActivityFormProps) {
+  // Stays true after a save, because the screen accepts presses during its exit transition.
+  const [isSaveStarted, setIsSaveStarted] = useState(false);
   const { control, handleSubmit, isDirty, linkOptions, values } = useActivityForm(
     { ...(stagedFields && getStagedValues(stagedFields)), ...initialValues },
-    activityId,
+    { activityId, isSaveStarted },
   );
   const review = useFieldReview(stagedFields);
   const { allowLeaving } = useUnsavedChangesGuard(isDirty || hasUnsavedAttachment);
-  // Stays true after a save, because the screen accepts presses during its exit transition.
-  const [isSaveStarted, setIsSaveStarted] = useState(false);
   const { store } = useRuntime();
   const [usedCategories] = useState(() => selectUsedCategories(store.database));
   const categorySources = {

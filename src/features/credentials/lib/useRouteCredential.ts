@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { useCredentialTotals } from '@/entities/progress/lib/useCredentialTotals';
+import { useTotalsOfCredential } from '@/entities/progress/lib/useCredentialTotals';
 import type { CredentialTotals } from '@/entities/progress/model';
 
 interface RouteCredential {
@@ -12,7 +12,7 @@ interface RouteCredential {
 export function useRouteCredential(): RouteCredential {
   const { cycleIndex, id } = useLocalSearchParams<{ cycleIndex?: string; id: string }>();
   return {
-    totals: useCredentialTotals().find(({ credential }) => credential.id === id),
+    totals: useTotalsOfCredential(id),
     cycleIndex: cycleIndex ? Number(cycleIndex) : undefined,
   };
 }

@@ -25,7 +25,8 @@ const ESTIMATED_ROW_HEIGHT = 98;
 
 export function DashboardScreen() {
   const totalsList = useCredentialTotals();
-  const progressList = getActiveProgressList(totalsList, useToday());
+  const today = useToday();
+  const progressList = getActiveProgressList(totalsList, today);
   const headline = getHeadline(progressList);
   const archivedCredentials = totalsList
     .map(({ credential }) => credential)

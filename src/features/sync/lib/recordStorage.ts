@@ -1,11 +1,11 @@
-import { getTableColumns, inArray, sql } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { getTableColumns, inArray } from 'drizzle-orm';
 
 import { activityCredentialTable, activityTable } from '@/entities/activity/model';
 import { getCertificatePath } from '@/entities/certificate/lib/contentAddress';
 import { certificateTable } from '@/entities/certificate/model';
 import { credentialCycleTable, credentialTable } from '@/entities/credential/model';
 import { reminderSettingTable } from '@/entities/reminderSetting/model';
+import { upsertRows } from '@/shared/database/bulkWrites';
 import type { DataStore, Transaction } from '@/shared/database/dataStore';
 import type { Database } from '@/shared/services/database';
 
@@ -47,29 +47,6 @@ export function selectRecordSet(database: Database): RecordSet {
       .orderBy(activityCredentialTable.activityId, activityCredentialTable.credentialId)
       .all(),
   };
-}
-
-/** Binds all rows as one JSON parameter: a statement for each row is a native call for each row. */
-function upsertRows<Table extends SQLiteTable>(
-  database: Database,
-  table: Table,
-  rows: Table['$inferSelect'][],
-  updatedColumns = Object.values(getTableColumns(table)),
-): void {
-  if (rows.length === 0) {
-    return;
-  }
-  const columns = Object.entries(getTableColumns(table));
-  const names = columns.map(([, column]) => sql.identifier(column.name));
-  const values = columns.map(([key]) => sql`value ->> ${key}`);
-  const assignments = updatedColumns.map(
-    ({ name }) => sql`${sql.identifier(name)} = excluded.${sql.identifier(name)}`,
-  );
-  // SQLite's grammar needs a WHERE clause between a SELECT and ON CONFLICT.
-  database.run(sql`
-    INSERT INTO ${table} (${sql.join(names, sql`, `)})
-    SELECT ${sql.join(values, sql`, `)} FROM json_each(${JSON.stringify(rows)}) WHERE true
-    ON CONFLICT DO UPDATE SET ${sql.join(assignments, sql`, `)}`);
 }
 
 /** Writes the result of `getMergeChanges`. The free limits do not apply to merged rows. */

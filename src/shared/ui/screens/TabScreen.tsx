@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
@@ -31,6 +32,9 @@ export function TabScreen({
 }: TabScreenProps) {
   const insets = useSafeAreaInsets();
   const [isScrolled, onScroll] = useIsScrolled();
+  const isFocused = useIsFocused();
+  // Every tab mounts at launch. A hidden one renders its content after the first paint.
+  const isContentMounted = useDeferredValue(true, isFocused);
   const [buttonHeight, setButtonHeight] = useState(0);
 
   // On iOS a tab's content extends under the tab bar, which its safe area includes.
@@ -41,11 +45,12 @@ export function TabScreen({
   return (
     <ScreenFrame
       header={<TabHeader title={title} trailing={trailing} isCollapsed={isScrolled} />}
-      toolbar={toolbar}
+      toolbar={isContentMounted && toolbar}
       isScrolled={isScrolled}
     >
       <ScreenBodyContext value={{ bottomInset, footerHeight: 0, onScroll }}>
-        {isScrollable ? <ScreenScrollView>{children}</ScreenScrollView> : children}
+        {isContentMounted &&
+          (isScrollable ? <ScreenScrollView>{children}</ScreenScrollView> : children)}
       </ScreenBodyContext>
       <View style={styles.toastSlot(bottomInset)}>
         <ToastOutlet />

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -6,8 +6,9 @@ import { activityTable } from '@/entities/activity/model';
 import { ActivityRow } from '@/entities/activity/ui/ActivityRow';
 import { formatMonthYear } from '@/shared/lib/formatDate';
 import { formatHours } from '@/shared/lib/hours';
+import type { Runtime } from '@/shared/runtime/createRuntime';
+import { memoizeByRuntime } from '@/shared/runtime/memoizeByRuntime';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import type { Database } from '@/shared/services/database';
 import { ActionListItem } from '@/shared/ui/lists/ActionList';
 import { ScreenList } from '@/shared/ui/screens/ScreenList';
 import { SectionHeader } from '@/shared/ui/Section';
@@ -16,14 +17,23 @@ import type { ActivityItem, ListItem } from '../../lib/listItems';
 
 const ESTIMATED_ROW_HEIGHT = 76;
 
+const getRowStatement = memoizeByRuntime(({ store }) => {
+  const { certificateId, completedOn, hours, id, provider, title } = activityTable;
+  return store.database
+    .select({ certificateId, completedOn, hours, id, provider, title })
+    .from(activityTable)
+    .where(eq(id, sql.placeholder('id')))
+    .prepare();
+});
+
 // Takes the item, not its id: each search creates new items, so React Compiler reads the row again.
-function selectListedActivity(database: Database, item: ActivityItem) {
-  return database.select().from(activityTable).where(eq(activityTable.id, item.key)).get();
+function selectListedActivity(runtime: Runtime, item: ActivityItem) {
+  return getRowStatement(runtime).get({ id: item.key });
 }
 
 /** Only the rows on screen read their full record. */
 function ListedActivity({ item }: { item: ActivityItem }) {
-  const activity = selectListedActivity(useRuntime().store.database, item);
+  const activity = selectListedActivity(useRuntime(), item);
   return (
     <ActionListItem isFirst={item.isFirst} isLast={item.isLast}>
       {activity && <ActivityRow activity={activity} hours={item.hours} omitsYear />}
@@ -41,7 +51,12 @@ function renderItem({ index, item }: { index: number; item: ListItem }) {
   );
 }
 
-export function ActivityList({ items }: { items: ListItem[] }) {
+interface ActivityListProps {
+  items: ListItem[];
+  onEndReached: (() => void) | undefined;
+}
+
+export function ActivityList({ items, onEndReached }: ActivityListProps) {
   return (
     <ScreenList
       data={items}
@@ -49,6 +64,8 @@ export function ActivityList({ items }: { items: ListItem[] }) {
       getItemType={(item) => item.type}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       recycleItems
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
       renderItem={renderItem}
     />
   );
