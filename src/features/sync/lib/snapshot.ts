@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { concatBytes } from '@/shared/lib/concatBytes';
+import { decodeUtf8 } from '@/shared/lib/decodeUtf8';
 import type { Cryptography } from '@/shared/services/cryptography';
 import type { RemoteSnapshot } from '@/shared/services/syncStore';
 
@@ -36,7 +37,8 @@ const createSnapshotId = (records: RecordSet, checksum: string) =>
 /** Returns the greatest `updatedAt` in the snapshot that `id` names. */
 export const getSnapshotUpdatedAt = (id: string) => Number.parseInt(id, 10);
 
-const parseJson = (bytes: Uint8Array): unknown => JSON.parse(new TextDecoder().decode(bytes));
+const parseJson = async (bytes: Uint8Array): Promise<unknown> =>
+  JSON.parse(await decodeUtf8(bytes));
 
 /** Validates `records` first, so that no device writes a snapshot that another would refuse. */
 export async function encodeSnapshot(
@@ -53,7 +55,7 @@ export async function encodeSnapshot(
 
 async function parseSnapshot(cryptography: Cryptography, bytes: Uint8Array): Promise<RecordSet> {
   const bodyOffset = bytes.indexOf(LINE_FEED) + 1;
-  const header = headerSchema.parse(parseJson(bytes.subarray(0, bodyOffset)));
+  const header = headerSchema.parse(await parseJson(bytes.subarray(0, bodyOffset)));
   if (header.version > SNAPSHOT_VERSION) {
     throw new SnapshotError(
       'newerFormat',
@@ -65,7 +67,7 @@ async function parseSnapshot(cryptography: Cryptography, bytes: Uint8Array): Pro
   if (checksum !== header.checksum) {
     throw new SnapshotError('damaged', `checksum (${checksum}) differs from the header's`);
   }
-  return parseRecordSet(parseJson(body));
+  return parseRecordSet(await parseJson(body));
 }
 
 /** Rejects with `SnapshotError`. */
