@@ -43,6 +43,17 @@ describe('deleteUnusedCertificates', () => {
     expect(await cleanUpAfter(runtime, CERTIFICATE_RETENTION_MS)).toEqual([]);
   });
 
+  it('deletes the thumbnail with its certificate', async () => {
+    const runtime = await createTestRuntime();
+    const { cache } = runtime.services.fileStore;
+    const { sha256 } = await addAndDeleteActivity(runtime, 'bytes');
+    await cache.writeFile(`thumbnails/${sha256}.jpg`, new Uint8Array(1));
+
+    await cleanUpAfter(runtime, CERTIFICATE_RETENTION_MS);
+
+    expect(await cache.listFiles('thumbnails')).toEqual([]);
+  });
+
   it('keeps a file that another activity still uses', async () => {
     const runtime = await createTestRuntime();
     await addActivityWithCertificate(runtime, 'transcript');

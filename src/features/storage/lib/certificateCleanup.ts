@@ -2,6 +2,7 @@ import { and, eq, inArray, lte, notExists } from 'drizzle-orm';
 
 import { activityTable } from '@/entities/activity/model';
 import { CERTIFICATE_DIRECTORY } from '@/entities/certificate/lib/contentAddress';
+import { deleteUnusedThumbnails } from '@/entities/certificate/lib/thumbnails';
 import { certificateTable } from '@/entities/certificate/model';
 import { getCertificateFileQueue } from '@/entities/certificate/service';
 import { stagedTable } from '@/entities/staged/model';
@@ -51,12 +52,14 @@ async function deleteFilesWithoutRow({ services, store }: Runtime): Promise<void
 }
 
 /**
- * Deletes each certificate that nothing refers to once its Undo has expired, and each file that an
- * interrupted write left behind. Rows go first, so an interruption never leaves a row without its file.
+ * Deletes each certificate that nothing refers to, and its thumbnail, once its Undo has expired, and
+ * each file that an interrupted write left behind. Rows go first, so an interruption never leaves a
+ * row without its file.
  */
 export function deleteUnusedCertificates(runtime: Runtime): Promise<void> {
   return getCertificateFileQueue(runtime)(async () => {
     deleteUnusedRows(runtime);
     await deleteFilesWithoutRow(runtime);
+    await deleteUnusedThumbnails(runtime);
   });
 }
