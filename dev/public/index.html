@@ -59,6 +59,11 @@
           margin-left: -26px !important;
         }
       }
+      /* A covered screen keeps its layout, as on a phone. At zero height, a list mounts every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       [data-scaled-text] {
         font-size: var(--scaled-font-size) !important;
         line-height: var(--scaled-line-height) !important;

@@ -59,7 +59,12 @@ export function TabNavigator({ tabs }: TabNavigatorProps) {
 
   return (
     <Tabs
-      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
+      screenOptions={{
+        headerShown: false,
+        // The phone's native tabs mount every screen at launch.
+        lazy: false,
+        sceneStyle: { backgroundColor: colors.background },
+      }}
       tabBar={(props) => <TabBar {...props} tabs={tabs} />}
     >
       {tabs.map(({ label, name }) => (
