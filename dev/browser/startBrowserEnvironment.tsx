@@ -10,6 +10,7 @@ import { urlLaunchOptions } from '@dev/launch/urlLaunchOptions';
 import { openBrowserDatabase } from './browserDatabase';
 import { BrowserDevMenu } from './BrowserDevMenu';
 import { ConfirmationHost } from './controls/ConfirmationHost';
+import { EagerTabNavigator } from './controls/TabNavigator';
 import { type BrowserServices, createBrowserServices } from './createBrowserServices';
 import { ignoreListPropWarnings } from './ignoreListPropWarnings';
 import { simulateTextSize } from './simulateTextSize';
@@ -46,6 +47,10 @@ export async function startBrowserEnvironment(): Promise<DevEnvironment> {
 
   const { database, saveSnapshot } = await openBrowserDatabase();
   const services = createBrowserServices(database);
+  // The large scenario is for timing. Elsewhere, lazy tabs keep hidden text out of tests' queries.
+  if (options.scenario === 'large') {
+    services.nativeControls.TabNavigator = EagerTabNavigator;
+  }
   await persistStores({
     billing: services.billing.store,
     cameraPermission: services.cameraPermission.store,

@@ -54,15 +54,14 @@ function TabBar({ navigation, state, tabs }: BottomTabBarProps & TabNavigatorPro
   );
 }
 
-export function TabNavigator({ tabs }: TabNavigatorProps) {
+export function TabNavigator({ isLazy = true, tabs }: TabNavigatorProps & { isLazy?: boolean }) {
   const { colors } = useUnistyles().theme;
 
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
-        // The phone's native tabs mount every screen at launch.
-        lazy: false,
+        lazy: isLazy,
         sceneStyle: { backgroundColor: colors.background },
       }}
       tabBar={(props) => <TabBar {...props} tabs={tabs} />}
@@ -72,6 +71,11 @@ export function TabNavigator({ tabs }: TabNavigatorProps) {
       ))}
     </Tabs>
   );
+}
+
+/** Mounts every tab at launch, as the phone's native tabs do. */
+export function EagerTabNavigator({ tabs }: TabNavigatorProps) {
+  return <TabNavigator isLazy={false} tabs={tabs} />;
 }
 
 const styles = StyleSheet.create(({ colors, spacing, typography }) => ({
