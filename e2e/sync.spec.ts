@@ -46,6 +46,14 @@ test('acceptance 12: offline use', async ({ page }) => {
   await expect(getButton(page, /^Up to date · \d+:\d\d/)).toBeVisible();
 });
 
+test('the welcome screen leads a new phone to sync', async ({ page }) => {
+  await openApp(page);
+  await getButton(page, 'Restore or sync from another phone').click();
+  await getButton(page, 'Set up sync').click();
+
+  await expect(page.getByRole('switch', { name: 'Sync with iCloud' })).toBeVisible();
+});
+
 test('a refusal shows its cause, and Retry recovers', async ({ page }) => {
   await openApp(page, { route: '/settings', scenario: 'sample' });
   await setDevOption(page, 'Sync storage', 'Refusing');

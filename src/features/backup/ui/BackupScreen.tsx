@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
@@ -67,6 +68,21 @@ export function BackupScreen() {
           onPress={() => pickBackup(runtime)}
         />
       </OperationCard>
+      {!hasRecords && (
+        <OperationCard
+          icon="cloud"
+          title="Sync"
+          subtitle="If your other phone uses it"
+          description="Turn it on here too, and your licenses, CE records and certificates arrive by themselves."
+        >
+          <Button
+            label="Set up sync"
+            variant="tonal"
+            isDisabled={isRunning}
+            onPress={() => router.navigate('/settings/sync')}
+          />
+        </OperationCard>
+      )}
     </StackScreen>
   );
 }
