@@ -62,6 +62,7 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     gap: theme.spacing.sm,
     minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: theme.spacing.sm,
     paddingLeft: theme.spacing.sm,
     paddingRight: theme.spacing.lg,
   },

@@ -11,6 +11,7 @@ import { SPACING } from '@/shared/theme/createTheme';
 import { Chip, RemovableChip } from '@/shared/ui/Chip';
 import { SearchField } from '@/shared/ui/fields/SearchField';
 import { OptionSheet, type SelectOption } from '@/shared/ui/sheets/OptionSheet';
+import { useIsLargeText } from '@/shared/ui/useIsLargeText';
 
 import { type ActivityFilters, NO_CREDENTIAL_OPTION } from '../../lib/useActivityFilters';
 import { DateFilterSheet } from './DateFilterSheet';
@@ -36,13 +37,14 @@ function selectCategoryOptions(database: Database): SelectOption<string>[] {
 }
 
 export function FilterBar({ filters }: { filters: ActivityFilters }) {
+  const isLargeText = useIsLargeText();
   const { category, credential, dates } = filters;
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
 
   return (
     <>
       <SearchField
-        placeholder="Search title, provider or notes"
+        placeholder={isLargeText ? 'Search' : 'Search title, provider or notes'}
         query={filters.query}
         onChangeQuery={filters.setQuery}
       />
