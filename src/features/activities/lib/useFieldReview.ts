@@ -15,7 +15,6 @@ export interface FieldReview {
   highlight: Highlight | null;
   /** The fields whose score failed, whether or not the user has edited them since. */
   failingNames: FieldName[];
-  editedNames: FieldName[];
   getFieldProps(name: FieldName): Pick<FieldProps, 'onFocus' | 'warning'>;
   markEdited(name: FieldName): void;
 }
@@ -34,7 +33,6 @@ export function useFieldReview(fields: null | StagedFields): FieldReview {
   return {
     highlight: source ? { ...source, isDoubtful: isDoubtful(focusedName) } : null,
     failingNames,
-    editedNames,
     getFieldProps: (name) => ({
       onFocus: () => setFocusedName(name),
       warning:

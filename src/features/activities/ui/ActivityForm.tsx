@@ -96,10 +96,6 @@ export function ActivityForm({
       ),
     ],
   };
-  // Review reports a duplicate of the values as read in its own notices.
-  const isTitleOrDateTyped =
-    stagedFields === null ||
-    review.editedNames.some((name) => name === 'title' || name === 'completedOn');
 
   const saveActivity = async (activity: ValidatedActivity) => {
     setIsSaveStarted(true);
@@ -142,15 +138,15 @@ export function ActivityForm({
       }
     >
       {notices}
+      {!isSaveStarted && (
+        <DuplicateNotice
+          title={values.title}
+          completedOn={values.completedOn}
+          activityId={activityId}
+        />
+      )}
       <View style={styles.fields}>
         <MainFields control={control} review={review} categorySources={categorySources} />
-        {isTitleOrDateTyped && !isSaveStarted && (
-          <DuplicateNotice
-            title={values.title}
-            completedOn={values.completedOn}
-            activityId={activityId}
-          />
-        )}
         <SplitFields
           control={control}
           mainCategory={values.category}

@@ -4,11 +4,11 @@ import { canRenew } from '@/entities/credential/lib/cycleDates';
 import { deleteCycle, renewCredential } from '@/entities/credential/service';
 import { getProgress } from '@/entities/progress/lib/progress';
 import { findTemplate } from '@/entities/template/service';
-import { FormNote } from '@/features/activities/ui/form/FormNote';
 import { formatDate } from '@/shared/lib/formatDate';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useToday';
 import { Banner } from '@/shared/ui/Banner';
+import { FormNote } from '@/shared/ui/fields/FormNote';
 import { NotFoundScreen } from '@/shared/ui/screens/NotFoundScreen';
 import { showUndoToast } from '@/shared/ui/toast/writeWithUndo';
 

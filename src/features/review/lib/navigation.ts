@@ -3,7 +3,3 @@ import { router } from 'expo-router';
 export function openReview(id: string): void {
   router.navigate({ pathname: '/review/[id]', params: { id } });
 }
-
-export function openActivity(id: string): void {
-  router.navigate({ pathname: '/activities/[id]', params: { id } });
-}

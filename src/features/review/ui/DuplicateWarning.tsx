@@ -1,3 +1,4 @@
+import { openActivity } from '@/entities/activity/lib/openActivity';
 import { CertificateThumbnail } from '@/entities/certificate/ui/CertificateThumbnail';
 import type { Staged } from '@/entities/staged/model';
 import {
@@ -16,7 +17,7 @@ import { navigateBack } from '@/shared/ui/screens/navigateBack';
 import { StackScreen } from '@/shared/ui/screens/StackScreen';
 import { StateView } from '@/shared/ui/StateView';
 
-import { openActivity, openReview } from '../lib/navigation';
+import { openReview } from '../lib/navigation';
 import { reuseDuplicate } from '../lib/reviewActions';
 import { getItemTitle } from '../lib/reviewText';
 

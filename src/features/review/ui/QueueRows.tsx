@@ -1,3 +1,4 @@
+import { openActivity } from '@/entities/activity/lib/openActivity';
 import { CertificateThumbnail } from '@/entities/certificate/ui/CertificateThumbnail';
 import type { Credential } from '@/entities/credential/model';
 import type { Staged } from '@/entities/staged/model';
@@ -11,7 +12,7 @@ import { Text } from '@/shared/ui/Text';
 import { showToast } from '@/shared/ui/toast/toastStore';
 
 import { dismissWithUndo } from '../lib/dismissWithUndo';
-import { openActivity, openReview } from '../lib/navigation';
+import { openReview } from '../lib/navigation';
 import { canUndoFiling, undoFiling } from '../lib/reviewActions';
 import type { FiledItem, ReviewItem } from '../lib/reviewQueue';
 import { describeItem, describeLinks, getItemTitle } from '../lib/reviewText';

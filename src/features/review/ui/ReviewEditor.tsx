@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { openActivity } from '@/entities/activity/lib/openActivity';
 import type { Staged } from '@/entities/staged/model';
 import { ActivityForm } from '@/features/activities/ui/ActivityForm';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
@@ -12,10 +13,8 @@ import { Text } from '@/shared/ui/Text';
 import { showToast } from '@/shared/ui/toast/toastStore';
 
 import { dismissWithUndo } from '../lib/dismissWithUndo';
-import { openActivity } from '../lib/navigation';
 import { saveReviewedItem } from '../lib/reviewActions';
 import { useReviewSequence } from '../lib/useReviewSequence';
-import { PossibleDuplicateNotice } from './PossibleDuplicateNotice';
 
 const MAX_POSITION_FONT_SCALE = 1.2;
 
@@ -86,7 +85,6 @@ export function ReviewEditor({ reviewedCount, staged }: { staged: Staged; review
       }
       stagedFields={staged.fields}
       certificateId={staged.certificateId}
-      notices={<PossibleDuplicateNotice staged={staged} />}
       onSave={(draft) => saveReviewedItem(runtime, staged.id, draft)}
       onSaved={continueAfterSave}
       onDiscard={discardItem}

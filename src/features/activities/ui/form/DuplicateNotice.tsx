@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-
+import { openActivity } from '@/entities/activity/lib/openActivity';
 import { formatDate } from '@/shared/lib/formatDate';
 import { formatHours } from '@/shared/lib/hours';
 import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
@@ -26,8 +25,7 @@ export function DuplicateNotice({ activityId, completedOn, title }: DuplicateNot
         message={`You already have this course on ${formatDate(completedOn)}, for ${formatHours(duplicate.hours)}. Saving both counts it twice.`}
         action={{
           label: 'View it',
-          onPress: () =>
-            router.push({ pathname: '/activities/[id]', params: { id: duplicate.id } }),
+          onPress: () => openActivity(duplicate.id),
         }}
       />
     )

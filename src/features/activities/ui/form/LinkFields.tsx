@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { normalizeText } from '@/shared/lib/normalizeText';
 import { Button } from '@/shared/ui/Button';
+import { FormNote } from '@/shared/ui/fields/FormNote';
 import { SearchField } from '@/shared/ui/fields/SearchField';
 import { ActionList } from '@/shared/ui/lists/ActionList';
 import { CheckboxRow } from '@/shared/ui/lists/CheckboxRow';
@@ -13,7 +14,6 @@ import { StateView } from '@/shared/ui/StateView';
 
 import type { LinkOption } from '../../lib/linkOptions';
 import type { ActivityFormControl } from '../../lib/useActivityForm';
-import { FormNote } from './FormNote';
 
 const MAX_INLINE_ROW_COUNT = 6;
 

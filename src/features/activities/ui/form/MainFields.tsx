@@ -6,10 +6,10 @@ import type { FieldName } from '@/entities/staged/lib/fields';
 import { useToday } from '@/shared/runtime/useToday';
 import { Columns } from '@/shared/ui/Columns';
 import { DateField } from '@/shared/ui/fields/DateField';
+import { FormHoursField, FormTextField } from '@/shared/ui/fields/FormTextField';
 
 import type { ActivityFormControl } from '../../lib/useActivityForm';
 import type { FieldReview } from '../../lib/useFieldReview';
-import { FormHoursField, FormTextField } from './FormTextField';
 
 /** Changing the hours or the category can resolve an error in the split. */
 const SPLIT_DEPENDENCY = { deps: 'categorySplit' } as const;

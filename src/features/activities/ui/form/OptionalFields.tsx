@@ -1,12 +1,12 @@
 import { useFormState } from 'react-hook-form';
 
 import { Disclosure } from '@/shared/ui/Disclosure';
+import { FormNote } from '@/shared/ui/fields/FormNote';
+import { FormHoursField, FormTextField } from '@/shared/ui/fields/FormTextField';
 
 import type { ActivityFormValues } from '../../lib/formValues';
 import type { LinkOption } from '../../lib/linkOptions';
 import type { ActivityFormControl } from '../../lib/useActivityForm';
-import { FormNote } from './FormNote';
-import { FormHoursField, FormTextField } from './FormTextField';
 
 interface OptionalFieldsProps {
   control: ActivityFormControl;

@@ -8,11 +8,11 @@ import { formatCount } from '@/shared/lib/formatCount';
 import { Button } from '@/shared/ui/Button';
 import { Columns } from '@/shared/ui/Columns';
 import { Disclosure } from '@/shared/ui/Disclosure';
+import { FormNote } from '@/shared/ui/fields/FormNote';
+import { FormHoursField } from '@/shared/ui/fields/FormTextField';
+import { RemovableFields } from '@/shared/ui/fields/RemovableFields';
 
 import type { ActivityFormControl } from '../../lib/useActivityForm';
-import { FormNote } from './FormNote';
-import { FormHoursField } from './FormTextField';
-import { RemovableFields } from './RemovableFields';
 
 interface SplitFieldsProps {
   control: ActivityFormControl;

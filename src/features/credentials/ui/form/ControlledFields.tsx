@@ -3,33 +3,14 @@ import { type FieldPathByValue, useController } from 'react-hook-form';
 
 import type { CalendarDate } from '@/shared/lib/calendarDate';
 import { DateField } from '@/shared/ui/fields/DateField';
-import { TextField, type TextFieldProps } from '@/shared/ui/fields/TextField';
+import { FormHoursField, FormTextField } from '@/shared/ui/fields/FormTextField';
 
 import type { CredentialFormValues } from '../../lib/formValues';
 
 type FieldName = FieldPathByValue<CredentialFormValues, string>;
 
-export function ControlledTextField({ name, ...fieldProps }: TextFieldProps & { name: FieldName }) {
-  const {
-    field: { onBlur, onChange, ref, value },
-    fieldState,
-  } = useController<CredentialFormValues, FieldName>({ name });
-
-  return (
-    <TextField
-      {...fieldProps}
-      ref={ref}
-      value={value}
-      error={fieldState.error?.message}
-      onBlur={onBlur}
-      onChangeText={onChange}
-    />
-  );
-}
-
-export function ControlledHoursField(props: ComponentProps<typeof ControlledTextField>) {
-  return <ControlledTextField inputMode="decimal" suffix="h" {...props} />;
-}
+export const ControlledTextField = FormTextField<CredentialFormValues>;
+export const ControlledHoursField = FormHoursField<CredentialFormValues>;
 
 interface ControlledDateFieldProps extends Omit<
   ComponentProps<typeof DateField>,

@@ -1,7 +1,7 @@
 import type { CredentialDraft } from '@/entities/credential/model';
 import type { Template } from '@/entities/template/model';
-import { FormNote } from '@/features/activities/ui/form/FormNote';
 import { Banner } from '@/shared/ui/Banner';
+import { FormNote } from '@/shared/ui/fields/FormNote';
 
 import { createCredentialSchema } from '../../lib/credentialSchema';
 import type { CycleNeighbors } from '../../lib/cycleSchema';

@@ -4,11 +4,11 @@ import { selectUsedCategories } from '@/entities/activity/lib/usedCategories';
 import { getCategoryName } from '@/entities/category/lib/categoryName';
 import { GENERAL_CATEGORY } from '@/entities/category/model';
 import { CategoryField } from '@/entities/category/ui/CategoryField';
-import { RemovableFields } from '@/features/activities/ui/form/RemovableFields';
 import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
 import { Button } from '@/shared/ui/Button';
 import { Columns } from '@/shared/ui/Columns';
 import { Disclosure } from '@/shared/ui/Disclosure';
+import { RemovableFields } from '@/shared/ui/fields/RemovableFields';
 
 import type { CycleFormValues } from '../../lib/formValues';
 import { ControlledHoursField } from './ControlledFields';

@@ -1,7 +1,7 @@
 import type { Credential, Cycle } from '@/entities/credential/model';
 import { saveCycle } from '@/entities/credential/service';
-import { FormNote } from '@/features/activities/ui/form/FormNote';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { FormNote } from '@/shared/ui/fields/FormNote';
 
 import { getCycleNeighbors } from '../../lib/cycles';
 import { returnToDetail } from '../../lib/returnToDetail';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { IconButton } from '@/shared/ui/IconButton';
+import { IconButton } from '../IconButton';
 
 interface RemovableFieldsProps {
   removeLabel: string;

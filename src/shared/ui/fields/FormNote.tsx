@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Text } from '@/shared/ui/Text';
+import { Text } from '../Text';
 
 export function FormNote({ text }: { text: string }) {
   return (
