@@ -1,7 +1,9 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 process.env.TZ = 'America/New_York';
 
 // Expo Router's renderRouter installs fake timers, under which a query times out before real file
-// I/O completes. Excluding every API keeps the timers real.
+// I/O completes. This list has every API except `hrtime`: with none left to fake, Jest fakes all.
 const REAL_TIMER_APIS = [
   'Date',
   'cancelAnimationFrame',
@@ -9,7 +11,6 @@ const REAL_TIMER_APIS = [
   'clearImmediate',
   'clearInterval',
   'clearTimeout',
-  'hrtime',
   'nextTick',
   'performance',
   'queueMicrotask',
@@ -20,13 +21,25 @@ const REAL_TIMER_APIS = [
   'setTimeout',
 ];
 
+// Plain CommonJS, which needs no transform.
+const PRECOMPILED_PATTERNS = [
+  '/node_modules/expo-router/build/',
+  '/node_modules/react-native-[^/]+/lib/commonjs/.+\\.js$',
+  '/node_modules/react-native/Libraries/Renderer/implementations/',
+];
+
 const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.tsx'],
+  transform: {
+    '\\.[jt]sx?$': ['<rootDir>/dev/testing/jest/sharedCacheTransformer.js', { platform }],
+  },
+  transformIgnorePatterns: [...transformIgnorePatterns, ...PRECOMPILED_PATTERNS],
   fakeTimers: { doNotFake: REAL_TIMER_APIS },
   setupFiles: [
+    '<rootDir>/dev/testing/jest/definePlatformVariable.ts',
     '<rootDir>/dev/testing/jest/mockNativeModules.ts',
     'react-native-unistyles/mocks',
     '<rootDir>/src/unistyles.ts',
@@ -42,5 +55,7 @@ const createProject = (platform) => ({
 module.exports = {
   globalSetup: '<rootDir>/dev/testing/jest/buildHostBundle.js',
   projects: ['ios', 'android'].map(createProject),
-  testTimeout: 120_000,
+  // With a cold cache, each further worker repeats the same transforms.
+  maxWorkers: 1,
+  testTimeout: 180_000,
 };

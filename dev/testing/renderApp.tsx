@@ -1,17 +1,19 @@
 import { afterEach } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
-import { ScrollView } from 'react-native';
+import { act } from '@testing-library/react-native';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 
 import { initializeRuntime, type StartedRuntime } from '@/runtime';
-import type { CalendarDate } from '@/shared/lib/calendarDate';
 import { RuntimeProvider } from '@/shared/runtime/RuntimeProvider';
 import { TabNavigator } from '@dev/browser/controls/TabNavigator';
 
 import { createTestServices, type TestServices } from './createTestServices';
-import { DATE_PICKER_TEST_ID, TestDatePicker } from './TestDatePicker';
+import { TestDatePicker } from './TestDatePicker';
 
-const SCREEN_LAYOUT = { x: 0, y: 0, width: 390, height: 844 };
+const ROUTE_DIRECTORY = 'src/app';
+
+// Loads the routes now, so that a cold transform does not count against the first test's timeout.
+const routeContext = getMockContext(ROUTE_DIRECTORY);
+routeContext.keys().forEach((routePath) => routeContext(routePath));
 
 interface RenderAppOptions {
   initialUrl?: string;
@@ -33,25 +35,11 @@ export async function renderApp({ initialUrl = '/', seedData, ...options }: Rend
   startedRuntimes.push(runtime);
   await seedData?.(runtime);
 
-  const { getPathname } = renderRouter('src/app', {
+  const { getPathname } = renderRouter(ROUTE_DIRECTORY, {
     initialUrl,
     wrapper: ({ children }) => <RuntimeProvider runtime={runtime}>{children}</RuntimeProvider>,
   });
   // Flushes the state updates of effects that await a service.
   await act(async () => {});
   return { getPathname, runtime, services };
-}
-
-/** Selects `date` in the open date picker. */
-export function pickDate(date: CalendarDate): void {
-  fireEvent.changeText(screen.getByTestId(DATE_PICKER_TEST_ID), date);
-}
-
-/** Gives every scroll view a size. A virtualized list renders no rows until it has one. */
-export async function layOutLists(): Promise<void> {
-  await act(async () => {
-    for (const scrollView of screen.UNSAFE_queryAllByType(ScrollView)) {
-      scrollView.props.onLayout?.({ nativeEvent: { layout: SCREEN_LAYOUT } });
-    }
-  });
 }

@@ -9,7 +9,7 @@ jest.mock('@dev/documentReader/nodeDocumentReader', () => require('./sandboxAdap
 jest.mock('@dev/node/chromium', () => require('./sandboxAdapters'));
 
 // A `findBy` query can be waiting for OCR.
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 afterEach(closeDocumentReaders);
 afterAll(deleteTemporaryDirectories);

@@ -5,10 +5,8 @@ import { selectActivities } from '@/entities/activity/lib/queries';
 import { addActivityWithCertificate } from '@dev/testing/addCertificate';
 import { floridaCredential } from '@dev/testing/factories';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/screenActions';
 import { addActivity, addCredential } from '@dev/testing/testRuntime';
-
-const pressButton = async (name: RegExp | string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 describe('activity screens', () => {
   it('checks a license when the category matches, and saves the link', async () => {

@@ -1,21 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { selectCredentials } from '@/entities/credential/lib/queries';
-import type { CalendarDate } from '@/shared/lib/calendarDate';
-import { layOutLists, pickDate, renderApp } from '@dev/testing/renderApp';
-
-const pressButton = async (name: RegExp | string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-
-async function setDateField(label: RegExp, date: CalendarDate) {
-  await pressButton(label);
-  pickDate(date);
-}
+import { renderApp } from '@dev/testing/renderApp';
+import { layOutLists, pickDate, pressButton } from '@dev/testing/screenActions';
 
 it('saves a template from its expiry date, asks for notifications and verifies it', async () => {
   const { services } = await renderApp({ initialUrl: '/credentials/new?templateId=rn-fl' });
   await userEvent.paste(screen.getByLabelText('License number'), ' RN9000001 ');
-  await setDateField(/^Expires on/, '2027-04-30');
+  await pickDate(/^Expires on/, '2027-04-30');
   await pressButton('Save license');
   await layOutLists();
   expect(await screen.findByText('24 h to go by Apr 30, 2027, including:')).toBeOnTheScreen();
@@ -30,17 +22,17 @@ it('saves a template from its expiry date, asks for notifications and verifies i
 
 it('warns about a future start, and keeps a start that the user set', async () => {
   await renderApp({ initialUrl: '/credentials/new?templateId=rn-fl' });
-  await setDateField(/^Expires on/, '2029-04-30');
+  await pickDate(/^Expires on/, '2029-04-30');
   expect(screen.getByText(/doesn’t start until May 1, 2027/)).toBeOnTheScreen();
 
-  await setDateField(/^Cycle starts/, '2026-11-01');
-  await setDateField(/^Expires on/, '2028-04-30');
+  await pickDate(/^Cycle starts/, '2026-11-01');
+  await pickDate(/^Expires on/, '2028-04-30');
   expect(screen.getByRole('button', { name: 'Cycle starts, Nov 1, 2026' })).toBeOnTheScreen();
 });
 
 it('keeps general courses counting when a first minimum is added', async () => {
   const { runtime } = await renderApp({ initialUrl: '/credentials/new?templateId=rn-al' });
-  await setDateField(/^Expires on/, '2027-12-31');
+  await pickDate(/^Expires on/, '2027-12-31');
   await pressButton('Category minimums');
   await pressButton('Add a minimum');
   await pressButton(/^Category 1/);

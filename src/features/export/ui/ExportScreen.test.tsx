@@ -2,11 +2,9 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { getSettingsStore } from '@/entities/settings/service';
 import { createTestServices } from '@dev/testing/createTestServices';
-import { pickDate, renderApp } from '@dev/testing/renderApp';
+import { renderApp } from '@dev/testing/renderApp';
+import { pickDate, pressButton } from '@dev/testing/screenActions';
 import { addSampleActivities, grantPro } from '@dev/testing/testRuntime';
-
-const pressButton = (name: RegExp | string) =>
-  userEvent.press(screen.getByRole('button', { name }));
 
 async function renderProExport() {
   const services = await createTestServices();
@@ -48,8 +46,7 @@ it('blocks a date range that ends before it starts', async () => {
   await pressButton(/^Period/);
   await userEvent.press(screen.getByRole('radio', { name: 'Date range' }));
 
-  await pressButton(/^To/);
-  pickDate('2020-01-01');
+  await pickDate(/^To/, '2020-01-01');
 
   expect(screen.getByText('The end can’t be before the start.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Share PDF transcript' })).toBeDisabled();

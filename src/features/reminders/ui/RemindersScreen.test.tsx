@@ -4,7 +4,8 @@ import type { CredentialDraft } from '@/entities/credential/model';
 import type { PermissionStatus } from '@/shared/services/permission';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { texasCredential } from '@dev/testing/factories';
-import { layOutLists, renderApp } from '@dev/testing/renderApp';
+import { renderApp } from '@dev/testing/renderApp';
+import { layOutLists } from '@dev/testing/screenActions';
 import { addCredential } from '@dev/testing/testRuntime';
 
 async function renderReminders(permission: PermissionStatus, overrides?: Partial<CredentialDraft>) {

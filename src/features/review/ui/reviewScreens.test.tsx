@@ -1,32 +1,17 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { View } from 'react-native';
 
 import { selectActivities } from '@/entities/activity/lib/queries';
 import { createPickedFile } from '@dev/testing/createPickedFile';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { floridaCredential } from '@dev/testing/factories';
 import { addManualActivities, pickAcceptanceFiles } from '@dev/testing/importFixtures';
-import { layOutLists, pickDate, renderApp } from '@dev/testing/renderApp';
+import { renderApp } from '@dev/testing/renderApp';
+import { findButton, layOutLists, pickDate, pressButton } from '@dev/testing/screenActions';
 import { addCredential } from '@dev/testing/testRuntime';
 
-const READING_TIMEOUT = { interval: 10, timeout: 60_000 };
 const CLEAN_TITLE = 'Fluid and Electrolyte Balance in Adults';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
-
-const findButton = (name: RegExp | string) =>
-  screen.findByRole('button', { name }, READING_TIMEOUT);
-const pressButton = async (name: RegExp | string) => userEvent.press(await findButton(name));
-
-/** A virtualized list ignores presses until its rows have a size. */
-async function layOutRows() {
-  const layout = { x: 0, y: 0, width: 358, height: 64 };
-  await act(async () => {
-    for (const view of screen.UNSAFE_queryAllByType(View)) {
-      view.props.onLayout?.({ nativeEvent: { layout } });
-    }
-  });
-}
 
 async function pickFromFiles({ runtime, services }: App, fileNames: string[]) {
   services.filePicker.queueFiles(await pickAcceptanceFiles(runtime, fileNames));
@@ -37,16 +22,14 @@ it('adds a license from a template, imports a PDF and fills the ring', async () 
   const app = await renderApp();
   await pressButton('Add your first license');
   await layOutLists();
-  await layOutRows();
   await pressButton(/^Florida Registered Nurse/);
-  await pressButton(/^Expires on/);
-  pickDate('2027-04-30');
+  await pickDate(/^Expires on/, '2027-04-30');
   await pressButton('Save license');
   await pressButton('Back');
 
   await pressButton('Add CE');
   await pickFromFiles(app, ['clean-1.pdf']);
-  expect(await screen.findByDisplayValue(CLEAN_TITLE, {}, READING_TIMEOUT)).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue(CLEAN_TITLE)).toBeOnTheScreen();
   await pressButton('Save activity');
   await pressButton('Back');
   await layOutLists();
@@ -60,14 +43,13 @@ it('opens the camera at once, and attaches a damaged file to a manual entry', as
     await createPickedFile(services, 'dev/certificates/acceptance/truncated.pdf'),
   ]);
   const { runtime } = await renderApp({ initialUrl: '/capture?source=camera', services });
-  await screen.findByText(/damaged or incomplete/, {}, READING_TIMEOUT);
+  await screen.findByText(/damaged or incomplete/);
 
   await pressButton('Enter manually');
   await userEvent.paste(screen.getByLabelText('Title'), 'Typed by hand');
   await userEvent.paste(screen.getByLabelText('Provider'), 'Harbor Health');
   await userEvent.paste(screen.getByLabelText('Hours'), '2');
-  await pressButton(/^Completed on/);
-  pickDate('2026-12-03');
+  await pickDate(/^Completed on/, '2026-12-03');
   await pressButton('Save activity');
 
   expect(selectActivities(runtime.store.database)).toMatchObject([
@@ -81,10 +63,7 @@ it('opens the Paywall for the 21st activity and keeps the draft', async () => {
     seedData: (runtime) => addManualActivities(runtime, 20),
   });
   await pickFromFiles(app, ['clean-1.pdf']);
-  await userEvent.paste(
-    await screen.findByDisplayValue(CLEAN_TITLE, {}, READING_TIMEOUT),
-    'Corrected',
-  );
+  await userEvent.paste(await screen.findByDisplayValue(CLEAN_TITLE), 'Corrected');
   await pressButton('Save activity');
   await waitFor(() => expect(app.getPathname()).toBe('/paywall'));
 

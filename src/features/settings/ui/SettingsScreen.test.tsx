@@ -1,4 +1,4 @@
-import { beforeEach, expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { countActivities } from '@/entities/activity/lib/queries';
@@ -9,13 +9,8 @@ import { previewRestore } from '@/features/backup/lib/restoreBackup';
 import { writeBackup } from '@/features/backup/lib/writeBackup';
 import { enableSync } from '@/features/sync/lib/syncActions';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/screenActions';
 import { addActivity } from '@dev/testing/testRuntime';
-
-// `renderRouter` leaves fake timers installed, and writing a backup awaits a real one.
-beforeEach(() => void jest.useRealTimers());
-
-const pressButton = async (name: RegExp | string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 test('the sync switch runs the first sync and the row shows its time', async () => {
   await renderApp({ initialUrl: '/settings' });
