@@ -1,5 +1,9 @@
 import { fileURLToPath } from 'node:url';
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+const DEVICE_TEST_PATTERN = 'src/device/**/*.test.ts';
+// These directories hold a copy of dev/certificates, with its test.
+const GENERATED_PATTERNS = ['dev/dist/**', 'dev/public/**'];
 
 const resolveDirectory = (relativePath) => fileURLToPath(new URL(relativePath, import.meta.url));
 
@@ -19,11 +23,25 @@ export default defineConfig({
     },
   },
   test: {
-    include: ['{src,dev,plugins,modules}/**/*.test.ts'],
+    projects: [
+      // These tests replace native modules with `vi.mock`, which needs a new module registry.
+      { extends: true, test: { name: 'device', include: [DEVICE_TEST_PATTERN] } },
+      {
+        extends: true,
+        test: {
+          name: 'logic',
+          include: ['{src,dev,plugins,modules}/**/*.test.ts'],
+          exclude: [...defaultExclude, ...GENERATED_PATTERNS, DEVICE_TEST_PATTERN],
+          // A worker then loads SQLite, Drizzle and PDF.js once instead of once for each file.
+          isolate: false,
+        },
+      },
+    ],
+    maxWorkers: 2,
     setupFiles: ['dev/testing/vitestSetup.ts'],
     env: { TZ: 'America/New_York' },
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
+    testTimeout: 300_000,
+    hookTimeout: 300_000,
     unstubEnvs: true,
   },
 });

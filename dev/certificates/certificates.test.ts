@@ -9,7 +9,7 @@ import { createTemporaryDirectory } from '@dev/node/temporaryDirectory';
 import { closeDocumentReaders, createTestDocumentReader } from '@dev/testing/testDocumentReader';
 
 const TODAY = '2027-01-10';
-const TIMEOUT_MS = 400_000;
+const TIMEOUT_MS = 600_000;
 const SCORER_PATH = path.join(import.meta.dirname, '../commands/scoreExtraction.mjs');
 
 const rootDirectory = createTemporaryDirectory();

@@ -18,3 +18,9 @@ export function createTestDocumentReader(rootDirectory: string): NodeDocumentRea
 export async function closeDocumentReaders(): Promise<void> {
   await Promise.all(readers.map((reader) => reader.close()));
 }
+
+/** Closes every reader and stops tracking it. */
+export async function releaseDocumentReaders(): Promise<void> {
+  await closeDocumentReaders();
+  readers.length = 0;
+}

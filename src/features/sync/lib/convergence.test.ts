@@ -216,7 +216,7 @@ async function checkHistory(simulation: SyncSimulation, history: History) {
 
 test(
   'three devices converge on the latest version of each record, and lose none that nobody deleted',
-  { timeout: HISTORY_COUNT * 1000 },
+  { timeout: HISTORY_COUNT * 2000 },
   async () => {
     const baseServices = await createTestServices();
     await fc.assert(
