@@ -53,7 +53,7 @@ export const STATUSES = [
   'annualMinimumMissed',
   'behind',
   'onTrack',
-  /** The minimums need more hours than the total does. */
+  /** The minimums need more hours than the total does, or an annual minimum is due soon. */
   'minimumOwed',
   'notStarted',
   'dateOnly',

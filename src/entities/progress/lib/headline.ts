@@ -1,12 +1,11 @@
 import { getCategoryName } from '@/entities/category/lib/categoryName';
-import { countDaysBetween } from '@/shared/lib/calendarDate';
 import { formatCount } from '@/shared/lib/formatCount';
 import { formatDate, formatNearDate } from '@/shared/lib/formatDate';
 import { formatHours } from '@/shared/lib/hours';
 
 import type { Progress } from '../model';
 import { findMissedYear } from './progress';
-import { describeDeficit, getStatusLabel, type ProgressTone } from './statusLabel';
+import { describeDeficit, describeDueYear, getStatusLabel, type ProgressTone } from './statusLabel';
 
 const RENEWAL_WINDOW_DAYS = 90;
 const DAYS_PER_MONTH = 365 / 12;
@@ -14,7 +13,14 @@ const DAYS_PER_MONTH = 365 / 12;
 const MIN_DAYS_FOR_MONTHLY_RATE = 60;
 
 export interface Headline {
-  kind: 'annualMinimumMissed' | 'behind' | 'onTrack' | 'overdue' | 'registryProblem' | 'renewal';
+  kind:
+    | 'annualMinimumDue'
+    | 'annualMinimumMissed'
+    | 'behind'
+    | 'onTrack'
+    | 'overdue'
+    | 'registryProblem'
+    | 'renewal';
   tone: ProgressTone;
   credentialId: string;
   /** Names the credential. */
@@ -122,16 +128,21 @@ function createMissedYearHeadline(progress: Progress): Headline | null {
   );
 }
 
-/** Being on pace must not hide a minimum that general hours cannot meet, or that falls due soon. */
+function createDueYearHeadline(progress: Progress): Headline | null {
+  const title = describeDueYear(progress);
+  return title === null
+    ? null
+    : createHeadline(progress, {
+        kind: 'annualMinimumDue',
+        tone: 'warning',
+        title,
+        detail: 'That’s what is left of this year’s minimum.',
+      });
+}
+
+/** Being on pace must not hide a minimum that general hours cannot meet. */
 function describeOpenMinimum(progress: Progress): null | string {
-  const { credential, status, today, years } = progress;
-  const dueYear = years.find(
-    ({ deficitHours, endDate }) =>
-      deficitHours > 0 && countDaysBetween(today, endDate) <= RENEWAL_WINDOW_DAYS,
-  );
-  if (dueYear) {
-    return `${credential.name}: ${formatHours(dueYear.deficitHours)} due by ${formatNearDate(dueYear.endDate, today)}.`;
-  }
+  const { credential, status } = progress;
   return status === 'minimumOwed' ? `${credential.name}: ${describeDeficit(progress)}.` : null;
 }
 
@@ -157,6 +168,7 @@ const HEADLINE_RULES: ((progress: Progress, progressList: Progress[]) => Headlin
       ? createOverdueHeadline(progress)
       : null,
   (progress) => (progress.behindHours > 0 ? createBehindHeadline(progress) : null),
+  createDueYearHeadline,
   (progress) =>
     progress.daysLeft <= RENEWAL_WINDOW_DAYS || isTotalMetAndShort(progress)
       ? createRenewalHeadline(progress)

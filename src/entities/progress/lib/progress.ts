@@ -4,11 +4,26 @@ import { fromHundredths, subtractHours, toHundredths } from '@/shared/lib/hours'
 import type { AnnualRequirement, CredentialTotals, CycleTotals, Progress, Status } from '../model';
 import { getPace } from './pace';
 
+const ANNUAL_MINIMUM_WINDOW_DAYS = 90;
+
 export function findMissedYear(
   { years }: CycleTotals,
   today: CalendarDate,
 ): AnnualRequirement | null {
   return years.find((year) => year.deficitHours > 0 && year.endDate < today) ?? null;
+}
+
+/** Returns the year with a deficit that ends within 90 days, unless the cycle ends with it. */
+export function findDueYear(
+  { cycle, years }: CycleTotals,
+  today: CalendarDate,
+): AnnualRequirement | null {
+  const year = years.find(({ endDate }) => endDate >= today && endDate < cycle.cycleEnd);
+  const isDue =
+    year !== undefined &&
+    year.deficitHours > 0 &&
+    countDaysBetween(today, year.endDate) <= ANNUAL_MINIMUM_WINDOW_DAYS;
+  return isDue ? year : null;
 }
 
 function getStatus(
@@ -36,7 +51,10 @@ function getStatus(
   if (behindHours > 0) {
     return 'behind';
   }
-  return deficitHours > subtractHours(cycle.requiredHours, earnedHours) ? 'minimumOwed' : 'onTrack';
+  const isMinimumOwed =
+    deficitHours > subtractHours(cycle.requiredHours, earnedHours) ||
+    findDueYear(totals, today) !== null;
+  return isMinimumOwed ? 'minimumOwed' : 'onTrack';
 }
 
 /** After an early renewal, the old cycle stays active until it ends or its hours are complete. */

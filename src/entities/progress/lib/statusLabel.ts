@@ -3,6 +3,7 @@ import { formatNearDate } from '@/shared/lib/formatDate';
 import { formatHours, formatHoursFraction, toHundredths } from '@/shared/lib/hours';
 
 import type { Progress, Status } from '../model';
+import { findDueYear } from './progress';
 
 export type ProgressTone = 'accent' | 'danger' | 'success' | 'warning';
 
@@ -36,6 +37,16 @@ export function describeDeficit({ categories, deficitHours }: Progress): string 
     : `${formatHours(deficitHours)} short`;
 }
 
+/** "20 h due by Dec 31", or null when no annual minimum is due soon. */
+export function describeDueYear(progress: Progress): null | string {
+  const { today } = progress;
+  const dueYear = findDueYear(progress, today);
+  return (
+    dueYear &&
+    `${formatHours(dueYear.deficitHours)} due by ${formatNearDate(dueYear.endDate, today)}`
+  );
+}
+
 export function getStatusLabel(progress: Progress): string {
   const { cycle, today } = progress;
   switch (progress.status) {
@@ -50,7 +61,7 @@ export function getStatusLabel(progress: Progress): string {
     case 'onTrack':
       return 'On track';
     case 'minimumOwed':
-      return describeDeficit(progress);
+      return describeDueYear(progress) ?? describeDeficit(progress);
     case 'notStarted':
       return `Starts ${formatNearDate(cycle.cycleStart, today)}`;
     case 'dateOnly':
