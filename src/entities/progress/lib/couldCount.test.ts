@@ -58,6 +58,15 @@ it('summarizes the candidates and whether one is in a cycle with a deficit', asy
   expect(selectSummary([]).canReduceDeficit).toBe(false);
 });
 
+it('selects only listed categories for a cycle that requires no hours', async () => {
+  const { loadCredential, store } = await createFixture();
+  const credential = loadCredential();
+  const categoryMinimums = [{ category: 'laws-rules', hours: 0 }];
+  const cycles = [{ ...credential.cycles[0], requiredHours: 0, categoryMinimums }];
+  const candidates = selectCandidates(store.database, { credential: { ...credential, cycles } });
+  expect(candidates.map(({ title }) => title)).toEqual(['Last Florida day']);
+});
+
 it('restricts the candidates to activityIds', async () => {
   const { loadCandidates, matchedId } = await createFixture();
   expect(describeCandidates(loadCandidates([matchedId]))).toBe('1 activity (2.5 h)');

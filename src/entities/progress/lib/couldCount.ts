@@ -1,4 +1,4 @@
-import { and, between, count, desc, notInArray, or, sql } from 'drizzle-orm';
+import { and, between, count, desc, inArray, notInArray, or, sql } from 'drizzle-orm';
 
 import { getCategoryHours } from '@/entities/activity/lib/categoryHours';
 import { selectLinkedActivityIds } from '@/entities/activity/lib/linkedActivityIds';
@@ -47,11 +47,26 @@ function isInAnyCycle(cycles: Cycle[]) {
   return or(...conditions) ?? sql`false`;
 }
 
+/** A cycle that requires no hours, such as a BLS card's, has no use for an unlisted category. */
+function isRelevantToAnyCycle(cycles: Cycle[]) {
+  const conditions = cycles.map((cycle) => {
+    const categories = cycle.categoryMinimums.map(({ category }) => category);
+    const isRestricted = cycle.requiredHours === 0 && categories.length > 0;
+    return and(
+      isInAnyCycle([cycle]),
+      isRestricted ? inArray(activityTable.category, categories) : undefined,
+    );
+  });
+  return or(...conditions) ?? sql`false`;
+}
+
 function isCandidate(database: Database, { activityIds, credential, cycle }: CandidateFilter) {
   const { id } = activityTable;
   return and(
     isLiveActivity,
-    credential.archivedAt === null ? isInAnyCycle(cycle ? [cycle] : credential.cycles) : sql`false`,
+    credential.archivedAt === null
+      ? isRelevantToAnyCycle(cycle ? [cycle] : credential.cycles)
+      : sql`false`,
     notInArray(id, selectLinkedActivityIds(database, credential.id)),
     activityIds && sql`${id} in (select value from json_each(${JSON.stringify(activityIds)}))`,
   );
