@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { ToastOutlet } from '../toast/ToastOutlet';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ScreenBodyContext, useIsScrolled } from './ScreenBodyContext';
 import { ScreenFrame } from './ScreenFrame';
 import { ScreenScrollView } from './ScreenScrollView';
@@ -61,6 +62,7 @@ export function StackScreen({
       >
         <ToastOutlet />
       </KeyboardStickyView>
+      <DoubleTapGuard />
     </ScreenFrame>
   );
 }
