@@ -41,6 +41,14 @@ export function convertToCredits(pageText: string, mentions: CreditMention[]): C
     .filter(({ hours }) => hours > 0);
 }
 
+/** Whether `credit` is outside the table and restates one of its topic's rows or their sum. */
+function isRestatedRow(credit: Credit, credits: Credit[]): boolean {
+  const rowHours = credits
+    .filter((other) => other.isTableRow && getTopic(other) === getTopic(credit))
+    .map(({ hours }) => hours);
+  return !credit.isTableRow && [...rowHours, sumHours(rowHours)].includes(credit.hours);
+}
+
 /** Returns the amounts that name a credit type. One that the fine print repeats counts once. */
 export function collectTopicCredits(credits: Credit[]): Credit[] {
   const topicCredits = credits.filter((credit) => getTopic(credit) !== undefined);
@@ -52,7 +60,8 @@ export function collectTopicCredits(credits: Credit[]): Credit[] {
         credit,
       ] as const,
   );
-  return [...new Map(entries).values()];
+  const distinctCredits = [...new Map(entries).values()];
+  return distinctCredits.filter((credit) => !isRestatedRow(credit, distinctCredits));
 }
 
 /** General credit is left out, because the remainder of a split stays in the activity's category. */

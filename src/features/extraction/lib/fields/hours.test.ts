@@ -140,6 +140,14 @@ describe('a split across topics', () => {
     });
   });
 
+  it('counts a part once when a sentence repeats its table cell', () => {
+    const text =
+      'Date completed\tTotal contact hours\tPharmacology hours included\n+01/22/2026\t3.0\t1.25\nThis activity is approved for 3.0 contact hours, which includes 1.25 hours of pharmacology.';
+    expect(extractFromText(text).categorySplit).toEqual([
+      { category: 'pharmacology', hours: 1.25 },
+    ]);
+  });
+
   it('adds up the rows of one component', () => {
     const text =
       'Topic\tComponent\tHours\nAirway\tNational\t1.5\nTrauma\tNational\t1.5\nProtocols\tLocal\t2\nTotal\t\t5';
