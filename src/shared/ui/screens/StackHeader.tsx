@@ -49,7 +49,7 @@ export function StackHeader({
           title
         )}
       </View>
-      <View style={styles.side('flex-end')}>{trailing}</View>
+      <View style={styles.side('flex-end')}>{trailing || <View style={styles.spacer} />}</View>
     </View>
   );
 }
@@ -71,4 +71,5 @@ const styles = StyleSheet.create((theme) => ({
     minWidth: MIN_TOUCH_TARGET + theme.spacing.xxl,
   }),
   center: { flexShrink: 1 },
+  spacer: { width: MIN_TOUCH_TARGET },
 }));
