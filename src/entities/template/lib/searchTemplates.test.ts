@@ -14,6 +14,7 @@ describe('searchTemplates', () => {
     ['california lawyers', ['attorney-ca']],
     ['ohio doc', ['md-oh']],
     ['bls', ['aha-bls']],
+    ['CPR card', ['aha-bls']],
     ['astronaut', []],
   ])('finds the templates for "%s"', (query, expectedIds) => {
     expect(searchIds(query)).toEqual(expectedIds);

@@ -10,7 +10,9 @@ export interface TemplateGroup {
 }
 
 /** Words that describe any template. */
-const IGNORED_WORDS = new Set(['license', 'licence', 'state', 'of', 'ce', 'ceu']);
+const IGNORED_WORDS = new Set(['license', 'licence', 'state', 'of', 'ce', 'ceu', 'card']);
+
+const WORD_ALIASES = new Map([['cpr', 'bls']]);
 
 /** Drops periods first, so "R.N." is one word. */
 const splitWords = (text: string) =>
@@ -40,7 +42,9 @@ function hasQueryWord(words: string[], queryWord: string): boolean {
 
 /** Returns the templates that have every word of `query`, grouped by profession and sorted by name. */
 export function searchTemplates(query: string): TemplateGroup[] {
-  const queryWords = splitWords(query).filter((word) => !IGNORED_WORDS.has(word));
+  const queryWords = splitWords(query)
+    .filter((word) => !IGNORED_WORDS.has(word))
+    .map((word) => WORD_ALIASES.get(word) ?? word);
   const templates = searchEntries
     .filter(({ words }) => queryWords.every((queryWord) => hasQueryWord(words, queryWord)))
     .map(({ template }) => template)
