@@ -24,15 +24,26 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'left' | 'right';
 }
 
-export function Text({ align, style, tone = 'primary', variant = 'body', ...props }: TextProps) {
-  const isTabular =
-    typeof props.children !== 'string' || !HYPHENATED_WORD_PATTERN.test(props.children);
+/** A no-break space keeps "8 h" on one line. */
+const joinHoursUnit = (text: string) => text.replace(/(\d) h\b/g, '$1\u00a0h');
+
+export function Text({
+  align,
+  children,
+  style,
+  tone = 'primary',
+  variant = 'body',
+  ...props
+}: TextProps) {
+  const isTabular = typeof children !== 'string' || !HYPHENATED_WORD_PATTERN.test(children);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[styles.text(variant, tone, align), isTabular && styles.tabular, style]}
-    />
+    >
+      {typeof children === 'string' ? joinHoursUnit(children) : children}
+    </NativeText>
   );
 }
 
