@@ -1,23 +1,15 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import { selectLinkedActivityIds } from '@/entities/activity/lib/linkedActivityIds';
 import { isLiveActivity } from '@/entities/activity/lib/queries';
 import { activityCredentialTable, activityTable } from '@/entities/activity/model';
 import type { CategoryHours } from '@/entities/category/model';
 import { selectCredentials } from '@/entities/credential/lib/queries';
-import { selectTuples } from '@/shared/database/selectTuples';
+import { selectColumns } from '@/shared/database/selectColumns';
 import type { Database } from '@/shared/services/database';
 
 import type { CredentialTotals, Credit } from '../model';
 import { getCredentialTotals } from './cycleTotals';
-
-type ActivityTuple = [
-  id: string,
-  completedOn: string,
-  hours: number,
-  category: string,
-  splitJson: string,
-];
 
 const NO_SPLIT: CategoryHours[] = [];
 
@@ -27,65 +19,37 @@ function selectCreditsByActivityId(database: Database, credentialId?: string): M
     credentialId === undefined
       ? undefined
       : inArray(id, selectLinkedActivityIds(database, credentialId));
-  const tuples = selectTuples<ActivityTuple>(
+  const columns = selectColumns(
     database,
     activityTable,
-    [id, completedOn, hours, category, categorySplit],
+    { id, completedOn, hours, category, categorySplit },
     and(isLiveActivity, isLinked),
   );
   const credits = new Map<string, Credit>();
-  for (const [activityId, completedOn, hours, category, splitJson] of tuples) {
-    const categorySplit = splitJson === '[]' ? NO_SPLIT : JSON.parse(splitJson);
+  columns.id.forEach((activityId, index) => {
+    const activityHours = columns.hours[index] as number;
+    const splitJson = columns.categorySplit[index] as string;
     credits.set(activityId, {
       activityId,
-      completedOn,
-      hours,
-      creditedHours: hours,
-      category,
-      categorySplit,
+      completedOn: columns.completedOn[index] as string,
+      hours: activityHours,
+      creditedHours: activityHours,
+      category: columns.category[index] as string,
+      categorySplit: splitJson === '[]' ? NO_SPLIT : JSON.parse(splitJson),
     });
-  }
+  });
   return credits;
 }
 
-/** Returns one row for each credential, with its links as two parallel JSON arrays. */
-function selectLinkGroups(database: Database, credentialId?: string) {
+function selectLinkColumns(database: Database, credentialId?: string) {
   const link = activityCredentialTable;
-  return database
-    .select({
-      credentialId: link.credentialId,
-      activityIds: sql`json_group_array(${link.activityId})`.mapWith((json): string[] =>
-        JSON.parse(json),
-      ),
-      linkHours: sql`json_group_array(${link.hours})`.mapWith((json): (null | number)[] =>
-        JSON.parse(json),
-      ),
-    })
-    .from(link)
-    .where(
-      and(
-        isNull(link.deletedAt),
-        credentialId === undefined ? undefined : eq(link.credentialId, credentialId),
-      ),
-    )
-    .groupBy(link.credentialId)
-    .all();
-}
-
-function selectCreditsByCredentialId(database: Database, credentialId?: string) {
-  const creditsByActivityId = selectCreditsByActivityId(database, credentialId);
-  return new Map(
-    selectLinkGroups(database, credentialId).map((group) => {
-      const credits: Credit[] = [];
-      group.activityIds.forEach((activityId, index) => {
-        const credit = creditsByActivityId.get(activityId);
-        const creditedHours = group.linkHours[index] ?? null;
-        if (credit) {
-          credits.push(creditedHours === null ? credit : { ...credit, creditedHours });
-        }
-      });
-      return [group.credentialId, credits];
-    }),
+  const isOfCredential =
+    credentialId === undefined ? undefined : eq(link.credentialId, credentialId);
+  return selectColumns(
+    database,
+    link,
+    { activityId: link.activityId, credentialId: link.credentialId, hours: link.hours },
+    and(isNull(link.deletedAt), isOfCredential),
   );
 }
 
@@ -94,8 +58,21 @@ export function selectCredentialTotals(
   database: Database,
   credentialId?: string,
 ): CredentialTotals[] {
-  const creditsByCredentialId = selectCreditsByCredentialId(database, credentialId);
-  return selectCredentials(database, credentialId).map((credential) =>
+  const credentials = selectCredentials(database, credentialId);
+  const creditsByActivityId = selectCreditsByActivityId(database, credentialId);
+  const creditsByCredentialId = new Map<string, Credit[]>(credentials.map(({ id }) => [id, []]));
+  const links = selectLinkColumns(database, credentialId);
+
+  links.activityId.forEach((activityId, index) => {
+    const credit = creditsByActivityId.get(activityId);
+    const creditedHours = links.hours[index] ?? null;
+    if (credit) {
+      creditsByCredentialId
+        .get(links.credentialId[index] as string)
+        ?.push(creditedHours === null ? credit : { ...credit, creditedHours });
+    }
+  });
+  return credentials.map((credential) =>
     getCredentialTotals(credential, creditsByCredentialId.get(credential.id) ?? []),
   );
 }
