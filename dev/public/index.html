@@ -62,7 +62,7 @@
       /* A covered screen keeps its layout, as on a phone. At zero height, a list mounts every row. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
       }
       [data-scaled-text] {
         font-size: var(--scaled-font-size) !important;

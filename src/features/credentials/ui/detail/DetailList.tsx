@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -72,6 +72,8 @@ function ActivityItemView({ item, onExpand }: ActivityItemViewProps) {
 export function DetailList({ progress, totals }: { progress: Progress; totals: CredentialTotals }) {
   const { credential, cycle, deficitHours } = progress;
   const [expandedNames, setExpandedNames] = useState<SectionName[]>([]);
+  // The footer starts below the viewport, so it renders after the first paint.
+  const isFooterMounted = useDeferredValue(true, false);
   const activities = useRecordQuery((database) => selectLinkedActivities(database, credential.id));
   const sections = getActivitySections(activities, progress);
   const template = findTemplate(credential.templateId);
@@ -120,17 +122,19 @@ export function DetailList({ progress, totals }: { progress: Progress; totals: C
         </View>
       }
       ListFooterComponent={
-        <View style={[styles.stack, styles.spaced]}>
-          {sections.otherCycleCount > 0 && (
-            <FormNote
-              text={`${formatCount(sections.otherCycleCount, 'activity counts', 'activities count')} toward another cycle. Choose it at the top.`}
-            />
-          )}
-          {deficitHours === 0 && offer}
-          {template && <TemplateNotes template={template} />}
-          <CredentialFacts credential={credential} />
-          <CredentialActions progress={progress} />
-        </View>
+        isFooterMounted ? (
+          <View style={[styles.stack, styles.spaced]}>
+            {sections.otherCycleCount > 0 && (
+              <FormNote
+                text={`${formatCount(sections.otherCycleCount, 'activity counts', 'activities count')} toward another cycle. Choose it at the top.`}
+              />
+            )}
+            {deficitHours === 0 && offer}
+            {template && <TemplateNotes template={template} />}
+            <CredentialFacts credential={credential} />
+            <CredentialActions progress={progress} />
+          </View>
+        ) : null
       }
     />
   );
