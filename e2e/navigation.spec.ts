@@ -1,5 +1,4 @@
-import { expect, openApp, test } from './support';
-import { getButton } from './support/imports';
+import { expect, getButton, openApp, test } from './support';
 
 test('a double tap does not press a control of the next screen', async ({ page }) => {
   await openApp(page, { route: '/credentials/templates' });

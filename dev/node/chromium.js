@@ -4,6 +4,25 @@ const path = require('node:path');
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const MACOS_CHROME_PATH = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 
+// Chromium keeps only the last --disable-features, so this list repeats those of Playwright's own
+// that affect navigation or the network.
+const DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  // The address bar's popups cost about 1.5 s of CPU time for each browser context.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+];
+
 function findChromiumPath() {
   const candidatePaths = (process.env.PATH ?? '')
     .split(path.delimiter)
@@ -22,6 +41,7 @@ function getLaunchOptions() {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',

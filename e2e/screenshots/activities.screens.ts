@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, expect, openApp, pickDate, pickFiles, test } from '../support';
-
-const getButton = (page: Page, name: RegExp | string) => page.getByRole('button', { name });
+import { captureScreen, expect, getButton, openApp, pickDate, pickFiles, test } from '../support';
 
 async function openSampleActivity(page: Page, title: string) {
   await openApp(page, { route: '/activities', scenario: 'sample', camera: 'denied' });

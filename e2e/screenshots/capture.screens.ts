@@ -1,10 +1,5 @@
-import { captureScreen, expect, openApp, reloadApp, test } from '../support';
-import {
-  getButton,
-  importCertificates,
-  pickCertificates,
-  READING_TIMEOUT,
-} from '../support/imports';
+import { captureScreen, expect, getButton, openApp, reloadApp, test } from '../support';
+import { importCertificates, pickCertificates, READING_TIMEOUT } from '../support/imports';
 
 const CLEAN_FILES = ['clean-1.pdf', 'clean-2.pdf', 'clean-3.pdf'];
 

@@ -1,6 +1,4 @@
-import type { Page } from '@playwright/test';
-
-import { captureScreen, openApp, pickDate, setToday, test } from '../support';
+import { captureScreen, getButton, openApp, pickDate, setToday, test } from '../support';
 import {
   MOCK_LOOKUP_URL,
   mockLookupPage,
@@ -8,8 +6,6 @@ import {
   openTemplateForm,
   saveWithExpiryDate,
 } from '../support/credentials';
-
-const getButton = (page: Page, name: RegExp | string) => page.getByRole('button', { name });
 
 test('template picker and form', async ({ page }) => {
   await openApp(page, { route: '/credentials/templates' });
@@ -48,7 +44,7 @@ test('behind pace and the could-count offer', async ({ page }) => {
   await openSampleCredential(page, 'Florida RN');
   await captureScreen(page, 'credential-behind');
 
-  await getButton(page, 'could count').click();
+  await getButton(page, /could count/).click();
   await captureScreen(page, 'credential-could-count');
 });
 
@@ -86,7 +82,7 @@ test('early renewal', async ({ page }) => {
   await getButton(page, /^Renew$/).click();
   await captureScreen(page, 'credential-renewed-early');
 
-  await getButton(page, 'cycle May 2025').click();
+  await getButton(page, /cycle May 2025/).click();
   await captureScreen(page, 'credential-cycle-selector');
   await page.getByRole('radio', { name: 'May 2027 – Apr 2029' }).click();
   await captureScreen(page, 'credential-not-started');

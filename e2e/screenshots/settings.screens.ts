@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import {
   captureScreen,
   expect,
+  getButton,
   openApp,
   openTab,
   pickFiles,
@@ -11,8 +10,6 @@ import {
   setDevOption,
   test,
 } from '../support';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name });
 
 test('settings and privacy', async ({ page }) => {
   await openApp(page, { route: '/settings', scenario: 'sample', tier: 'free' });
@@ -34,7 +31,7 @@ test('sync states', async ({ page }) => {
   await openTab(page, 'Dashboard');
   await captureScreen(page, 'sync-chip');
 
-  await getButton(page, 'Up to date').click();
+  await getButton(page, /Up to date/).click();
   await setDevOption(page, 'Network', 'Offline');
   await getButton(page, 'Sync now').click();
   await captureScreen(page, 'sync-pending');

@@ -9,27 +9,6 @@ const runningServerUrl = process.env.E2E_BASE_URL;
 const staticServerPort = process.env.E2E_PORT ?? '8090';
 const staticServerUrl = `http://127.0.0.1:${staticServerPort}`;
 
-// Chromium keeps only the last --disable-features, so this list repeats those of Playwright's own
-// that affect navigation or the network.
-const DISABLED_FEATURES = [
-  'AimEnabled',
-  'AvoidUnnecessaryBeforeUnloadCheckSync',
-  'DestroyProfileOnBrowserClose',
-  'HttpsUpgrades',
-  'LensOverlay',
-  'MediaRouter',
-  'NetworkTimeServiceQuerying',
-  'OptimizationHints',
-  'PaintHolding',
-  'PreconnectToSearch',
-  // The address bar's popups cost about 1.5 s of CPU time for each browser context.
-  'WebUIOmniboxAimPopup',
-  'WebUIOmniboxFullPopup',
-  'WebUIOmniboxPopup',
-];
-
-const { args, executablePath } = getLaunchOptions();
-
 export const baseConfig: PlaywrightTestConfig = {
   outputDir: path.join(PROJECT_DIRECTORY, 'test-results'),
   forbidOnly: Boolean(process.env.CI),
@@ -41,10 +20,7 @@ export const baseConfig: PlaywrightTestConfig = {
   use: {
     actionTimeout: 20_000,
     baseURL: runningServerUrl ?? staticServerUrl,
-    launchOptions: {
-      executablePath,
-      args: [...args, `--disable-features=${DISABLED_FEATURES.join(',')}`],
-    },
+    launchOptions: getLaunchOptions(),
     locale: 'en-US',
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',

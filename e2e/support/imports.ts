@@ -6,8 +6,6 @@ import { getButton } from './locators';
 /** OCR of several files on a busy machine. */
 export const READING_TIMEOUT = { timeout: 90_000 };
 
-export { getButton };
-
 /** Blocks OCR until the returned function is called. PDFs with a text layer are still read. */
 export const pauseOcr = (page: Page) => pauseRequests(page, '**/eng.traineddata.gz');
 
