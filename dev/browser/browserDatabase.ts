@@ -8,7 +8,7 @@ import { createSqlJsDatabase, exportDatabase } from '@dev/database/createSqlJsDa
 
 const SNAPSHOT_KEY = 'database';
 const JOURNAL_KEY = 'dev:databaseJournal';
-const SNAPSHOT_DELAY_MS = 500;
+const SNAPSHOT_DELAY_MS = 2000;
 const READ_STATEMENT_PATTERN = /^\s*select\b/i;
 
 interface Snapshot {
