@@ -41,7 +41,8 @@
         }
       }
       /* Gives react-native-web's switch (a track, a thumb and an input) the shape of the phone's. */
-      div:has(> input[role='switch']) {
+      /* Matched by its inline size: div:has() triples the time of style recalculation in a scroll. */
+      [style='height: 20px; width: 40px;'] {
         width: 48px !important;
         height: 28px !important;
 
