@@ -24,8 +24,9 @@ interface ExportFormProps {
 }
 
 export function ExportForm({ onExport, onSelectionChange, selection, source }: ExportFormProps) {
+  const today = useToday();
   const isUnlocked = canUseFeature(useTier(), 'export');
-  const content = getExportContent(source, selection, useToday());
+  const content = getExportContent(source, selection, today);
   const summary = getExportSummary(content, selection.credentialIds.length);
   const isValid = isValidPeriod(selection.period);
   const hasCredentials = source.totalsList.length > 0;
