@@ -67,7 +67,7 @@ test('detail and edit', async ({ page }) => {
 });
 
 test('attachment problems and the viewer', async ({ page }) => {
-  await openSampleActivity(page, 'Spring Conference');
+  await openSampleActivity(page, 'Primary Care Spring Conference');
   await getButton(page, 'Take a photo').click();
   await captureScreen(page, 'activity-detail-camera-denied');
 
