@@ -1,5 +1,0 @@
-import { router } from 'expo-router';
-
-export function openCredential(id: string): void {
-  router.navigate({ pathname: '/credentials/[id]', params: { id } });
-}
