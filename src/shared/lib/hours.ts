@@ -31,6 +31,11 @@ export function formatHoursNumber(hours: number): string {
   return String(fromHundredths(toHundredths(hours)));
 }
 
+/** The text of an hours field, which is empty without a value. */
+export function formatOptionalHours(hours: null | number = null): string {
+  return hours === null ? '' : formatHoursNumber(hours);
+}
+
 /** "4.5 h" */
 export function formatHours(hours: number): string {
   return `${formatHoursNumber(hours)} h`;

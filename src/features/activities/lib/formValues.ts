@@ -4,7 +4,12 @@ import type { ActivityDraft } from '@/entities/activity/model';
 import { type CategoryId, GENERAL_CATEGORY } from '@/entities/category/model';
 import type { Credential } from '@/entities/credential/model';
 import type { StagedFields } from '@/entities/staged/lib/fields';
-import { formatHoursNumber, MAX_ACTIVITY_HOURS, parseHours } from '@/shared/lib/hours';
+import {
+  formatHoursNumber,
+  formatOptionalHours,
+  MAX_ACTIVITY_HOURS,
+  parseHours,
+} from '@/shared/lib/hours';
 
 export type InitialActivityValues = Partial<Omit<ActivityDraft, 'certificateId'>>;
 
@@ -21,9 +26,6 @@ export interface ActivityFormValues {
   /** By credential id. Blank means the activity's own hours. */
   linkHours: Record<string, string | undefined>;
 }
-
-const formatOptionalHours = (hours: null | number = null) =>
-  hours === null ? '' : formatHoursNumber(hours);
 
 export function createFormValues({
   categorySplit = [],

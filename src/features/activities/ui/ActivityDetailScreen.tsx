@@ -3,7 +3,6 @@ import { useState } from 'react';
 
 import type { LinkedActivity } from '@/entities/activity/model';
 import { deleteActivity, restoreActivity } from '@/entities/activity/service';
-import { reportSaveError } from '@/features/paywall/lib/openPaywall';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { Card } from '@/shared/ui/Card';
 import { IconButton } from '@/shared/ui/IconButton';
@@ -13,7 +12,7 @@ import { StackScreen } from '@/shared/ui/screens/StackScreen';
 import { Section } from '@/shared/ui/Section';
 import { Text } from '@/shared/ui/Text';
 import { TextButton } from '@/shared/ui/TextButton';
-import { showToast } from '@/shared/ui/toast/toastStore';
+import { writeWithUndo } from '@/shared/ui/toast/writeWithUndo';
 
 import { useRouteActivity } from '../lib/useRouteActivity';
 import { ActivitySummary } from './detail/ActivitySummary';
@@ -30,15 +29,14 @@ export function ActivityDetailScreen() {
   }
 
   const deleteWithUndo = () => {
-    try {
-      const deleted = store.write((transaction) => deleteActivity(transaction, activity.id));
-      const undoDeletion = () =>
-        store.write((transaction) => restoreActivity(transaction, deleted));
-      setDeletedActivity(deleted);
+    const isDeleted = writeWithUndo(store, {
+      message: 'Activity deleted',
+      write: (transaction) => deleteActivity(transaction, activity.id),
+      undo: (transaction) => restoreActivity(transaction, activity),
+    });
+    if (isDeleted) {
+      setDeletedActivity(activity);
       navigateBack();
-      showToast({ message: 'Activity deleted', action: { label: 'Undo', onPress: undoDeletion } });
-    } catch (error) {
-      reportSaveError(error);
     }
   };
 

@@ -1,7 +1,7 @@
 import type { CategoryId } from '@/entities/category/model';
 import type { CredentialDraft, CycleRules } from '@/entities/credential/model';
 import type { Template } from '@/entities/template/model';
-import { formatHoursNumber } from '@/shared/lib/hours';
+import { formatHoursNumber, formatOptionalHours } from '@/shared/lib/hours';
 
 /** The empty string stands for a missing date or number. */
 export interface CycleFormValues {
@@ -23,9 +23,6 @@ export interface CredentialFormValues extends CycleFormValues {
   issueDate: string;
   verifyUrl: string;
 }
-
-const formatOptionalHours = (hours: null | number) =>
-  hours === null ? '' : formatHoursNumber(hours);
 
 export function createCycleFormValues(rules: CycleRules): CycleFormValues {
   return {

@@ -1,10 +1,9 @@
+import { openCredential } from '@/entities/credential/lib/openCredential';
 import type { Credential } from '@/entities/credential/model';
 import { formatDate } from '@/shared/lib/formatDate';
 import { Disclosure } from '@/shared/ui/Disclosure';
 import { ActionList } from '@/shared/ui/lists/ActionList';
 import { ListRow } from '@/shared/ui/lists/ListRow';
-
-import { openCredential } from '../lib/openCredential';
 
 export function ArchivedCredentials({ credentials }: { credentials: Credential[] }) {
   if (credentials.length === 0) {

@@ -1,3 +1,4 @@
+import { openCredential } from '@/entities/credential/lib/openCredential';
 import {
   describeProgress,
   getEarnedPercent,
@@ -11,7 +12,6 @@ import { ListRow } from '@/shared/ui/lists/ListRow';
 import { Text } from '@/shared/ui/Text';
 
 import { summarizeProgress } from '../lib/dashboardText';
-import { openCredential } from '../lib/openCredential';
 
 export function CredentialRow({ progress }: { progress: Progress }) {
   const { credential, cycle } = progress;

@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native-unistyles';
 
+import { openCredential } from '@/entities/credential/lib/openCredential';
 import type { Headline } from '@/entities/progress/lib/headline';
 import { Card } from '@/shared/ui/Card';
 import { Text } from '@/shared/ui/Text';
-
-import { openCredential } from '../lib/openCredential';
 
 export function HeadlineCard({ headline }: { headline: Headline }) {
   const { credentialId, detail, subject, title, tone } = headline;

@@ -6,13 +6,13 @@ import {
   type ReminderSettingChanges,
   updateReminderSetting,
 } from '@/entities/reminderSetting/service';
-import { reportSaveError } from '@/features/paywall/lib/openPaywall';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { Icon } from '@/shared/ui/Icon';
 import { IconTile } from '@/shared/ui/IconTile';
 import { ActionList } from '@/shared/ui/lists/ActionList';
 import { RowContent } from '@/shared/ui/lists/RowContent';
 import { RowFrame } from '@/shared/ui/lists/RowFrame';
+import { tryWrite } from '@/shared/ui/toast/writeWithUndo';
 import { useIsLargeText } from '@/shared/ui/useIsLargeText';
 
 import type { ReminderSource } from '../lib/credentialReminders';
@@ -43,11 +43,7 @@ export function CredentialReminderCard({
   const hasHours = requiresHours(source);
 
   function saveChanges(changes: ReminderSettingChanges) {
-    try {
-      store.write((transaction) => updateReminderSetting(transaction, id, changes));
-    } catch (error) {
-      reportSaveError(error);
-    }
+    tryWrite(store, (transaction) => updateReminderSetting(transaction, id, changes));
   }
 
   const switchProps = { credentialName: name, setting, onChange: saveChanges };

@@ -1,6 +1,6 @@
-import { reportSaveError } from '@/features/paywall/lib/openPaywall';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { Banner } from '@/shared/ui/Banner';
+import { showErrorToast } from '@/shared/ui/toast/showErrorToast';
 
 import { requestReminderPermission } from '../lib/reminderScheduler';
 
@@ -15,7 +15,7 @@ export function PermissionBanner({ permission }: { permission: 'denied' | 'undet
       message="Perennial can’t remind you of a deadline until you allow notifications in your phone’s settings."
       action={{
         label: 'Open Settings',
-        onPress: () => runtime.services.linkOpener.openAppSettings().catch(reportSaveError),
+        onPress: () => runtime.services.linkOpener.openAppSettings().catch(showErrorToast),
       }}
     />
   ) : (
@@ -26,7 +26,7 @@ export function PermissionBanner({ permission }: { permission: 'denied' | 'undet
       message="Get a reminder when you fall behind or a renewal is near."
       action={{
         label: 'Allow notifications',
-        onPress: () => requestReminderPermission(runtime).catch(reportSaveError),
+        onPress: () => requestReminderPermission(runtime).catch(showErrorToast),
       }}
     />
   );

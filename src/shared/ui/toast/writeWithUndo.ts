@@ -1,5 +1,5 @@
 import type { DataStore, Transaction } from '../../database/dataStore';
-import { getErrorMessage } from '../../lib/errorMessage';
+import { showErrorToast } from './showErrorToast';
 import { showToast } from './toastStore';
 
 type WriteRows = (transaction: Transaction) => void;
@@ -10,7 +10,7 @@ export function tryWrite(store: DataStore, writeRows: WriteRows): boolean {
     store.write(writeRows);
     return true;
   } catch (error) {
-    showToast({ message: getErrorMessage(error) });
+    showErrorToast(error);
     return false;
   }
 }

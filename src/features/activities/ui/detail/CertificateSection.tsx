@@ -3,13 +3,13 @@ import { useState } from 'react';
 import type { Activity } from '@/entities/activity/model';
 import { useCertificateFile } from '@/entities/certificate/lib/useCertificateFile';
 import { CertificatePreview } from '@/entities/certificate/ui/CertificatePreview';
-import { getErrorMessage } from '@/shared/lib/errorMessage';
 import { formatCount } from '@/shared/lib/formatCount';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { Button } from '@/shared/ui/Button';
 import { Columns } from '@/shared/ui/Columns';
 import { playSaveHaptic } from '@/shared/ui/playSaveHaptic';
 import { Section } from '@/shared/ui/Section';
+import { showErrorToast } from '@/shared/ui/toast/showErrorToast';
 import { showToast } from '@/shared/ui/toast/toastStore';
 
 import { attachCertificate, type Attachment } from '../../lib/attachments';
@@ -59,10 +59,7 @@ function AttachedCertificate({ activity, certificateId, onReplace }: AttachedCer
   const [isReplacing, setIsReplacing] = useState(false);
 
   const shareOriginal = () =>
-    certificate &&
-    shareCertificate(services, certificate, activity).catch((error: unknown) =>
-      showToast({ message: getErrorMessage(error) }),
-    );
+    certificate && shareCertificate(services, certificate, activity).catch(showErrorToast);
 
   return (
     <Section

@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
-
 import { matchCredential } from '@/entities/activity/lib/matching';
 import type { LinkedActivity } from '@/entities/activity/model';
 import { deleteLink, saveLink } from '@/entities/activity/service';
+import { openCredential } from '@/entities/credential/lib/openCredential';
 import { selectCredentials } from '@/entities/credential/lib/queries';
 import type { Credential } from '@/entities/credential/model';
-import { reportSaveError } from '@/features/paywall/lib/openPaywall';
 import { formatHours } from '@/shared/lib/hours';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
@@ -15,7 +13,7 @@ import { ListRow } from '@/shared/ui/lists/ListRow';
 import { playSaveHaptic } from '@/shared/ui/playSaveHaptic';
 import { Section } from '@/shared/ui/Section';
 import { Text } from '@/shared/ui/Text';
-import { showToast } from '@/shared/ui/toast/toastStore';
+import { writeWithUndo } from '@/shared/ui/toast/writeWithUndo';
 
 import { describeLink, getLinkableCredentials } from '../../lib/describeLink';
 import { CollapsedList } from './CollapsedList';
@@ -68,9 +66,7 @@ function LinkedRow({ completedOn, credential, hours }: LinkedRowProps) {
       subtitle={text}
       subtitleTone={isCounted ? 'secondary' : 'warning'}
       trailing={isCounted && <Text variant="bodyStrong">{formatHours(hours)}</Text>}
-      onPress={() =>
-        router.navigate({ pathname: '/credentials/[id]', params: { id: credential.id } })
-      }
+      onPress={() => openCredential(credential.id)}
     />
   );
 }
@@ -85,21 +81,14 @@ function LinkableSection({
   const { store } = useRuntime();
 
   const linkCredential = ({ id: credentialId, name }: Credential) => {
-    try {
-      store.write((transaction) =>
+    const isLinked = writeWithUndo(store, {
+      message: `Counts toward ${name}`,
+      write: (transaction) =>
         saveLink(transaction, { activityId: activity.id, credentialId, hours: null }),
-      );
+      undo: (transaction) => deleteLink(transaction, activity.id, credentialId),
+    });
+    if (isLinked) {
       playSaveHaptic();
-      showToast({
-        message: `Counts toward ${name}`,
-        action: {
-          label: 'Undo',
-          onPress: () =>
-            store.write((transaction) => deleteLink(transaction, activity.id, credentialId)),
-        },
-      });
-    } catch (error) {
-      reportSaveError(error);
     }
   };
 
