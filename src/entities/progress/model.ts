@@ -74,4 +74,6 @@ export interface Progress extends CycleTotals {
   expectedFraction: number;
   /** Rounded up to 0.1; 0 unless the credential is behind pace. */
   behindHours: number;
+  /** The cycle that this one renewed, for 90 days after it ended with a deficit. */
+  shortPreviousCycle: CycleTotals | null;
 }

@@ -148,3 +148,20 @@ describe('getHeadline', () => {
     ).toBe('Active');
   });
 });
+
+describe('after a renewal', () => {
+  it.each([
+    ['2027-05-01', 18, 'Last cycle ended 6 h short'],
+    ['2027-07-29', 18, 'Last cycle ended 6 h short'],
+    ['2027-07-30', 18, 'All on track'],
+    ['2027-05-01', 24, 'All on track'],
+  ])('on %s, with %d of 24 h in the previous cycle, reads "%s"', (today, hours, expectedTitle) => {
+    const credential = toCredential(
+      { ...floridaCredential, categoryMinimums: [] },
+      { cycleStart: '2027-05-01', cycleEnd: '2029-04-30', carriedInHours: 12 },
+    );
+    const totals = getCredentialTotals(credential, [createCredit(hours, '2026-06-01')]);
+
+    expect(getHeadline(getActiveProgressList([totals], today)).title).toBe(expectedTitle);
+  });
+});

@@ -12,6 +12,9 @@ const DAYS_PER_MONTH = 365 / 12;
 /** With less time left, a monthly rate says less than the plain figures do. */
 const MIN_DAYS_FOR_MONTHLY_RATE = 60;
 
+export const DEFICIT_ADVICE =
+  'Add any CE you haven’t logged yet, or ask your board about your options.';
+
 export interface Headline {
   kind:
     | 'annualMinimumDue'
@@ -20,7 +23,8 @@ export interface Headline {
     | 'onTrack'
     | 'overdue'
     | 'registryProblem'
-    | 'renewal';
+    | 'renewal'
+    | 'shortPreviousCycle';
   tone: ProgressTone;
   credentialId: string;
   /** Names the credential. */
@@ -67,7 +71,7 @@ function createOverdueHeadline(progress: Progress): Headline {
     tone: 'danger',
     title: isShort ? `0 days left, ${formatHours(progress.deficitHours)} short` : 'Expired',
     detail: isShort
-      ? 'Add any CE you haven’t logged yet, or ask your board about your options.'
+      ? DEFICIT_ADVICE
       : 'Once you’ve renewed with your board, start the next cycle here.',
   });
 }
@@ -128,6 +132,19 @@ function createMissedYearHeadline(progress: Progress): Headline | null {
   );
 }
 
+function createShortPreviousCycleHeadline(progress: Progress): Headline | null {
+  const { shortPreviousCycle } = progress;
+  return (
+    shortPreviousCycle &&
+    createHeadline(progress, {
+      kind: 'shortPreviousCycle',
+      tone: 'warning',
+      title: `Last cycle ended ${formatHours(shortPreviousCycle.deficitHours)} short`,
+      detail: DEFICIT_ADVICE,
+    })
+  );
+}
+
 function createDueYearHeadline(progress: Progress): Headline | null {
   const title = describeDueYear(progress);
   return title === null
@@ -176,6 +193,7 @@ const HEADLINE_RULES: ((progress: Progress, progressList: Progress[]) => Headlin
   (progress) =>
     progress.credential.verifyResult === 'problem' ? createRegistryProblemHeadline(progress) : null,
   createMissedYearHeadline,
+  createShortPreviousCycleHeadline,
   createOnTrackHeadline,
 ];
 

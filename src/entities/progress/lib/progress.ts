@@ -1,3 +1,4 @@
+import type { Cycle } from '@/entities/credential/model';
 import { type CalendarDate, countDaysBetween } from '@/shared/lib/calendarDate';
 import { fromHundredths, subtractHours, toHundredths } from '@/shared/lib/hours';
 
@@ -5,6 +6,7 @@ import type { AnnualRequirement, CredentialTotals, CycleTotals, Progress, Status
 import { getPace } from './pace';
 
 const ANNUAL_MINIMUM_WINDOW_DAYS = 90;
+const SHORT_CYCLE_WINDOW_DAYS = 90;
 
 export function findMissedYear(
   { years }: CycleTotals,
@@ -24,6 +26,20 @@ export function findDueYear(
     year.deficitHours > 0 &&
     countDaysBetween(today, year.endDate) <= ANNUAL_MINIMUM_WINDOW_DAYS;
   return isDue ? year : null;
+}
+
+/** A cycle with a negative index was added for the record, so it was never renewed in the app. */
+function findShortPreviousCycle(
+  cycleTotals: CycleTotals[],
+  { cycleIndex }: Cycle,
+  today: CalendarDate,
+): CycleTotals | null {
+  const previous = cycleTotals.find(({ cycle }) => cycle.cycleIndex === cycleIndex - 1);
+  if (cycleIndex <= 0 || previous === undefined || previous.deficitHours === 0) {
+    return null;
+  }
+  const daysSinceEnd = countDaysBetween(previous.cycle.cycleEnd, today);
+  return daysSinceEnd > 0 && daysSinceEnd <= SHORT_CYCLE_WINDOW_DAYS ? previous : null;
 }
 
 function getStatus(
@@ -90,6 +106,7 @@ export function getProgress(
     credential,
     today,
     status: getStatus(totals, pace.behindHours, isRenewed, today),
+    shortPreviousCycle: findShortPreviousCycle(cycleTotals, cycle, today),
     daysLeft: Math.max(0, countDaysBetween(today, cycle.cycleEnd)),
     earnedFraction: cycle.requiredHours === 0 ? 1 : Math.min(earnedHours / cycle.requiredHours, 1),
   };

@@ -7,8 +7,6 @@ import {
 } from '@/entities/credential/lib/cycleDates';
 import type { Credential, Cycle, CycleRules } from '@/entities/credential/model';
 import { pickCycleRules } from '@/entities/credential/service';
-import { getProgress } from '@/entities/progress/lib/progress';
-import type { CredentialTotals, Progress } from '@/entities/progress/model';
 import type { Template } from '@/entities/template/model';
 import { type CalendarDate, countDaysBetween } from '@/shared/lib/calendarDate';
 import { formatShortMonthYear } from '@/shared/lib/formatDate';
@@ -16,7 +14,6 @@ import { formatShortMonthYear } from '@/shared/lib/formatDate';
 import type { CycleNeighbors } from './cycleSchema';
 
 const RENEWAL_DUE_DAYS = 90;
-const ENDED_CYCLE_NOTICE_DAYS = 90;
 
 /** `cycleIndex` may be that of a cycle that does not exist yet. */
 export function getCycleNeighbors({ cycles }: Credential, cycleIndex: number): CycleNeighbors {
@@ -43,20 +40,6 @@ export function isRenewalDue(credential: Credential, today: CalendarDate): boole
     canRenew(credential, today) &&
     countDaysBetween(today, credential.cycleEnd) <= RENEWAL_DUE_DAYS
   );
-}
-
-/** Returns the previous cycle if it recently ended with a deficit and `progress` is its renewal. */
-export function findRecentShortCycle(
-  totals: CredentialTotals,
-  { cycle, today }: Progress,
-): null | Progress {
-  if (cycle.cycleIndex <= 0) {
-    return null;
-  }
-  const previousProgress = getProgress(totals, today, cycle.cycleIndex - 1);
-  const daysSinceEnd = countDaysBetween(previousProgress.cycle.cycleEnd, today);
-  const isRecent = daysSinceEnd > 0 && daysSinceEnd <= ENDED_CYCLE_NOTICE_DAYS;
-  return isRecent && previousProgress.deficitHours > 0 ? previousProgress : null;
 }
 
 /**

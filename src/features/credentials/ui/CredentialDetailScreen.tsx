@@ -32,7 +32,7 @@ export function CredentialDetailScreen() {
         />
       }
     >
-      <DetailList key={progress.cycle.cycleIndex} totals={totals} progress={progress} />
+      <DetailList key={progress.cycle.cycleIndex} progress={progress} />
     </StackScreen>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { ActivityRow } from '@/entities/activity/ui/ActivityRow';
-import type { CredentialTotals, Progress } from '@/entities/progress/model';
+import type { Progress } from '@/entities/progress/model';
 import { CouldCountOffer } from '@/entities/progress/ui/CouldCountOffer';
 import { findTemplate } from '@/entities/template/service';
 import { formatCount } from '@/shared/lib/formatCount';
@@ -69,7 +69,7 @@ function ActivityItemView({ item, onExpand }: ActivityItemViewProps) {
   }
 }
 
-export function DetailList({ progress, totals }: { progress: Progress; totals: CredentialTotals }) {
+export function DetailList({ progress }: { progress: Progress }) {
   const { credential, cycle, deficitHours } = progress;
   const [expandedNames, setExpandedNames] = useState<SectionName[]>([]);
   // The footer starts below the viewport, so it renders after the first paint.
@@ -95,7 +95,7 @@ export function DetailList({ progress, totals }: { progress: Progress; totals: C
         <View style={styles.stack}>
           <ProgressSummary progress={progress} />
           <LifecycleBanner progress={progress} />
-          <ShortCycleBanner totals={totals} progress={progress} />
+          <ShortCycleBanner progress={progress} />
           <DeficitCard progress={progress} />
           {deficitHours > 0 && offer}
           <VerificationRow credential={credential} />

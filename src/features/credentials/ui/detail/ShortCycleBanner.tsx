@@ -1,29 +1,22 @@
 import { router } from 'expo-router';
 
-import type { CredentialTotals, Progress } from '@/entities/progress/model';
+import { DEFICIT_ADVICE } from '@/entities/progress/lib/headline';
+import type { Progress } from '@/entities/progress/model';
 import { formatHours } from '@/shared/lib/hours';
 import { Banner } from '@/shared/ui/Banner';
 
-import { findRecentShortCycle } from '../../lib/cycles';
-
-interface ShortCycleBannerProps {
-  totals: CredentialTotals;
-  progress: Progress;
-}
-
 /** A renewal starts with an "On track" status, which would hide the previous cycle's deficit. */
-export function ShortCycleBanner({ progress, totals }: ShortCycleBannerProps) {
-  const shortProgress = findRecentShortCycle(totals, progress);
-  if (shortProgress === null) {
+export function ShortCycleBanner({ progress }: { progress: Progress }) {
+  if (progress.shortPreviousCycle === null) {
     return null;
   }
-  const { cycle, deficitHours } = shortProgress;
+  const { cycle, deficitHours } = progress.shortPreviousCycle;
 
   return (
     <Banner
       tone="warning"
       title={`Your last cycle ended ${formatHours(deficitHours)} short`}
-      message="Add any CE you haven’t logged yet, or ask your board about your options."
+      message={DEFICIT_ADVICE}
       action={{
         label: 'View last cycle',
         onPress: () => router.setParams({ cycleIndex: String(cycle.cycleIndex) }),
