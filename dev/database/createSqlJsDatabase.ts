@@ -6,6 +6,9 @@ import type { Database } from '@/shared/services/database';
 
 export type StatementListener = (sqlText: string, parameters: SqlValue[]) => void;
 
+/** sql.js emulates the file system in JavaScript, where a lock or a page read costs far more than on a phone. */
+const CONNECTION_PRAGMAS = 'PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -65536';
+
 /**
  * Runs Drizzle's expo-sqlite driver, the one that the phone uses, over a sql.js connection.
  * `onExecute` is called after each statement that succeeds.
@@ -14,6 +17,8 @@ export function createSqlJsDatabase(
   connection: SqlJsConnection,
   onExecute?: StatementListener,
 ): Database {
+  connection.run(CONNECTION_PRAGMAS);
+
   // Drizzle never finalizes a statement, so each execution compiles and frees its own.
   function executeStatement<Row>(
     sqlText: string,
@@ -53,9 +58,9 @@ export function createSqlJsDatabase(
 
 /** Serializes the database. Must not be called inside a transaction. */
 export function exportDatabase(connection: SqlJsConnection): Uint8Array {
-  // `export` reopens the connection, which resets this pragma.
+  // `export` reopens the connection, which resets its pragmas.
   const foreignKeysValue = connection.exec('PRAGMA foreign_keys')[0]?.values[0]?.[0];
   const bytes = connection.export();
-  connection.run(`PRAGMA foreign_keys = ${Number(foreignKeysValue)}`);
+  connection.run(`${CONNECTION_PRAGMAS}; PRAGMA foreign_keys = ${Number(foreignKeysValue)}`);
   return bytes;
 }
