@@ -79,4 +79,10 @@ export interface Activity extends ActivityFields {
   updatedAt: number;
 }
 
+/** What a row of a list shows. */
+export type ActivityRowFields = Pick<
+  Activity,
+  'certificateId' | 'completedOn' | 'hours' | 'id' | 'provider' | 'title'
+>;
+
 export type LinkedActivity = Activity & ActivityDraft;

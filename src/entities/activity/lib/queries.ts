@@ -10,6 +10,22 @@ const { deletedAt, updatedBy, ...activityColumns } = getTableColumns(activityTab
 
 export const isLiveActivity = isNull(deletedAt);
 
+export const newestFirstOrder = [
+  desc(activityTable.completedOn),
+  desc(activityTable.createdAt),
+  activityTable.id,
+];
+
+/** Selects `ActivityRowFields`. */
+export const activityRowColumns = {
+  id: activityTable.id,
+  title: activityTable.title,
+  provider: activityTable.provider,
+  hours: activityTable.hours,
+  completedOn: activityTable.completedOn,
+  certificateId: activityTable.certificateId,
+};
+
 /** Returns live activities with their live links, newest first. `condition` reads `activityTable`. */
 export function selectActivities(database: Database, condition?: SQL): LinkedActivity[] {
   const links = database
@@ -36,7 +52,7 @@ export function selectActivities(database: Database, condition?: SQL): LinkedAct
     .select(activityColumns)
     .from(activityTable)
     .where(and(isLiveActivity, condition))
-    .orderBy(desc(activityTable.completedOn), desc(activityTable.createdAt), activityTable.id)
+    .orderBy(...newestFirstOrder)
     .all()
     .map((activity) => ({
       ...activity,

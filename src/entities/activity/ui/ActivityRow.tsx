@@ -10,10 +10,10 @@ import { Text } from '@/shared/ui/Text';
 import { useIsLargeText } from '@/shared/ui/useIsLargeText';
 
 import { openActivity } from '../lib/openActivity';
-import type { Activity } from '../model';
+import type { ActivityRowFields } from '../model';
 
 interface ActivityRowProps {
-  activity: Pick<Activity, 'certificateId' | 'completedOn' | 'hours' | 'id' | 'provider' | 'title'>;
+  activity: ActivityRowFields;
   /** Replaces the activity's own hours, as when a credential credits fewer. */
   hours?: number;
   /** Replaces the provider and the date. */

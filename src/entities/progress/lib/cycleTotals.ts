@@ -1,5 +1,6 @@
 import { getCategoryHours } from '@/entities/activity/lib/categoryHours';
 import { getCategoryKey } from '@/entities/category/lib/categoryName';
+import type { CategoryId } from '@/entities/category/model';
 import { getCycleEnd, isInCycle } from '@/entities/credential/lib/cycleDates';
 import type { Credential, Cycle } from '@/entities/credential/model';
 import { addMonths } from '@/shared/lib/calendarDate';
@@ -30,6 +31,26 @@ function createRequirement(requiredHours: number, earnedHours: number): Requirem
   };
 }
 
+/** Keeps the order in which the categories first occur. */
+function sumHundredthsByCategory(credits: Credit[]): Map<CategoryId, number> {
+  const hundredthsByCategory = new Map<CategoryId, number>();
+  const addHours = (category: CategoryId, hours: number) =>
+    hundredthsByCategory.set(
+      category,
+      (hundredthsByCategory.get(category) ?? 0) + toHundredths(hours),
+    );
+  for (const credit of credits) {
+    if (credit.categorySplit.length === 0) {
+      addHours(credit.category, credit.creditedHours);
+    } else {
+      getCategoryHours(credit, credit.creditedHours).forEach((part) =>
+        addHours(part.category, part.hours),
+      );
+    }
+  }
+  return hundredthsByCategory;
+}
+
 function getCategoryRequirements(cycle: Cycle, credits: Credit[]): CategoryRequirement[] {
   const rowsByKey = new Map(
     cycle.categoryMinimums
@@ -39,13 +60,11 @@ function getCategoryRequirements(cycle: Cycle, credits: Credit[]): CategoryRequi
         { category, requiredHours: hours, earnedHundredths: 0 },
       ]),
   );
-  for (const credit of credits) {
-    for (const { category, hours } of getCategoryHours(credit, credit.creditedHours)) {
-      const key = getCategoryKey(category);
-      const row = rowsByKey.get(key) ?? { category, requiredHours: 0, earnedHundredths: 0 };
-      row.earnedHundredths += toHundredths(hours);
-      rowsByKey.set(key, row);
-    }
+  for (const [category, hundredths] of sumHundredthsByCategory(credits)) {
+    const key = getCategoryKey(category);
+    const row = rowsByKey.get(key) ?? { category, requiredHours: 0, earnedHundredths: 0 };
+    row.earnedHundredths += hundredths;
+    rowsByKey.set(key, row);
   }
   return [...rowsByKey.values()].map(({ category, requiredHours, earnedHundredths }) => ({
     category,

@@ -5,6 +5,7 @@ import type { LinkedActivity } from '@/entities/activity/model';
 import { deleteActivity, restoreActivity } from '@/entities/activity/service';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { Card } from '@/shared/ui/Card';
+import { DeferredContent } from '@/shared/ui/DeferredContent';
 import { IconButton } from '@/shared/ui/IconButton';
 import { navigateBack } from '@/shared/ui/screens/navigateBack';
 import { NotFoundScreen } from '@/shared/ui/screens/NotFoundScreen';
@@ -64,15 +65,17 @@ export function ActivityDetailScreen() {
       }
     >
       <ActivitySummary activity={activity} />
-      <LinkSections activity={activity} />
-      <CertificateSection activity={activity} />
-      {activity.notes ? (
-        <Section title="Notes">
-          <Card>
-            <Text selectable>{activity.notes}</Text>
-          </Card>
-        </Section>
-      ) : null}
+      <DeferredContent>
+        <LinkSections activity={activity} />
+        <CertificateSection activity={activity} />
+        {activity.notes ? (
+          <Section title="Notes">
+            <Card>
+              <Text selectable>{activity.notes}</Text>
+            </Card>
+          </Section>
+        ) : null}
+      </DeferredContent>
     </StackScreen>
   );
 }

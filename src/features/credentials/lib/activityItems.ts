@@ -1,8 +1,12 @@
-import { inArray } from 'drizzle-orm';
+import { and, inArray } from 'drizzle-orm';
 
 import { selectLinkedActivityIds } from '@/entities/activity/lib/linkedActivityIds';
-import { selectActivities } from '@/entities/activity/lib/queries';
-import { type Activity, activityTable } from '@/entities/activity/model';
+import {
+  activityRowColumns,
+  isLiveActivity,
+  newestFirstOrder,
+} from '@/entities/activity/lib/queries';
+import { type ActivityRowFields, activityTable } from '@/entities/activity/model';
 import { findCycle } from '@/entities/credential/lib/cycleDates';
 import type { Cycle } from '@/entities/credential/model';
 import type { Progress } from '@/entities/progress/model';
@@ -15,7 +19,7 @@ const COLLAPSED_ROW_COUNT = 5;
 export type SectionName = 'counted' | 'uncounted';
 
 interface ActivityEntry {
-  activity: Activity;
+  activity: ActivityRowFields;
   /** The credited hours. */
   hours?: number;
   /** Why the activity does not count. */
@@ -33,18 +37,31 @@ export type ActivityItem = { key: string } & (
   | { type: 'uncountedHeader' }
 );
 
-export function selectLinkedActivities(database: Database, credentialId: string): Activity[] {
-  const linkedIds = selectLinkedActivityIds(database, credentialId);
-  return selectActivities(database, inArray(activityTable.id, linkedIds));
+/** Newest first. */
+export function selectLinkedActivities(
+  database: Database,
+  credentialId: string,
+): ActivityRowFields[] {
+  return database
+    .select(activityRowColumns)
+    .from(activityTable)
+    .where(
+      and(
+        isLiveActivity,
+        inArray(activityTable.id, selectLinkedActivityIds(database, credentialId)),
+      ),
+    )
+    .orderBy(...newestFirstOrder)
+    .all();
 }
 
-function describeExclusion({ completedOn }: Activity, { cycleStart }: Cycle): string {
+function describeExclusion({ completedOn }: ActivityRowFields, { cycleStart }: Cycle): string {
   const relation = completedOn < cycleStart ? 'before this cycle starts' : 'after this cycle ends';
   return `Completed ${formatDate(completedOn)}, ${relation}`;
 }
 
 export function getActivitySections(
-  linkedActivities: Activity[],
+  linkedActivities: ActivityRowFields[],
   { credential, credits, cycle }: Progress,
 ): ActivitySections {
   const hoursById = new Map(credits.map((credit) => [credit.activityId, credit.creditedHours]));

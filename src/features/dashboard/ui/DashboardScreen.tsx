@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -27,6 +28,8 @@ export function DashboardScreen() {
   const totalsList = useCredentialTotals();
   const today = useToday();
   const progressList = getActiveProgressList(totalsList, today);
+  // The headline and the total paint first; each ring then waits for its animation anyway.
+  const listedProgress = useDeferredValue(progressList);
   const headline = getHeadline(progressList);
   const archivedCredentials = totalsList
     .map(({ credential }) => credential)
@@ -52,8 +55,8 @@ export function DashboardScreen() {
       }
     >
       <ScreenList
-        data={progressList}
-        extraData={progressList.length}
+        data={listedProgress}
+        extraData={listedProgress.length}
         keyExtractor={(progress) => progress.credential.id}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         ListHeaderComponent={
@@ -76,7 +79,7 @@ export function DashboardScreen() {
           </View>
         }
         renderItem={({ item, index }) => (
-          <ActionListItem isFirst={index === 0} isLast={index === progressList.length - 1}>
+          <ActionListItem isFirst={index === 0} isLast={index === listedProgress.length - 1}>
             <CredentialRow progress={item} />
           </ActionListItem>
         )}

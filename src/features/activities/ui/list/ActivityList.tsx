@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { activityRowColumns } from '@/entities/activity/lib/queries';
 import { activityTable } from '@/entities/activity/model';
 import { ActivityRow } from '@/entities/activity/ui/ActivityRow';
 import { formatMonthYear } from '@/shared/lib/formatDate';
@@ -17,14 +18,13 @@ import type { ActivityItem, ListItem } from '../../lib/listItems';
 
 const ESTIMATED_ROW_HEIGHT = 76;
 
-const getRowStatement = memoizeByRuntime(({ store }) => {
-  const { certificateId, completedOn, hours, id, provider, title } = activityTable;
-  return store.database
-    .select({ certificateId, completedOn, hours, id, provider, title })
+const getRowStatement = memoizeByRuntime(({ store }) =>
+  store.database
+    .select(activityRowColumns)
     .from(activityTable)
-    .where(eq(id, sql.placeholder('id')))
-    .prepare();
-});
+    .where(eq(activityTable.id, sql.placeholder('id')))
+    .prepare(),
+);
 
 // Takes the item, not its id: each search creates new items, so React Compiler reads the row again.
 function selectListedActivity(runtime: Runtime, item: ActivityItem) {

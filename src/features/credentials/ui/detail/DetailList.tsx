@@ -72,9 +72,11 @@ function ActivityItemView({ item, onExpand }: ActivityItemViewProps) {
 export function DetailList({ progress }: { progress: Progress }) {
   const { credential, cycle, deficitHours } = progress;
   const [expandedNames, setExpandedNames] = useState<SectionName[]>([]);
-  // The footer starts below the viewport, so it renders after the first paint.
-  const isFooterMounted = useDeferredValue(true, false);
-  const activities = useRecordQuery((database) => selectLinkedActivities(database, credential.id));
+  // The first paint has only the ring, so that the screen's transition can start sooner.
+  const isContentMounted = useDeferredValue(true, false);
+  const activities = useRecordQuery((database) =>
+    isContentMounted ? selectLinkedActivities(database, credential.id) : [],
+  );
   const sections = getActivitySections(activities, progress);
   const template = findTemplate(credential.templateId);
   const offer = <CouldCountOffer credential={credential} cycle={cycle} />;
@@ -94,35 +96,39 @@ export function DetailList({ progress }: { progress: Progress }) {
       ListHeaderComponent={
         <View style={styles.stack}>
           <ProgressSummary progress={progress} />
-          <LifecycleBanner progress={progress} />
-          <ShortCycleBanner progress={progress} />
-          <DeficitCard progress={progress} />
-          {deficitHours > 0 && offer}
-          <VerificationRow credential={credential} />
-          <RequirementSections progress={progress} />
-          <View>
-            <SectionHeader
-              title="Counted this cycle"
-              action={
-                credential.archivedAt === null && (
-                  <TextButton label="Add CE" onPress={() => router.navigate('/capture')} />
-                )
-              }
-            />
-            {sections.counted.length === 0 && (
-              <Card>
-                <Text variant="callout" tone="secondary">
-                  {cycle.requiredHours === 0
-                    ? 'No hours are required, but you can keep its certificates here.'
-                    : 'Nothing yet. CE dated within this cycle shows up here.'}
-                </Text>
-              </Card>
-            )}
-          </View>
+          {isContentMounted && (
+            <>
+              <LifecycleBanner progress={progress} />
+              <ShortCycleBanner progress={progress} />
+              <DeficitCard progress={progress} />
+              {deficitHours > 0 && offer}
+              <VerificationRow credential={credential} />
+              <RequirementSections progress={progress} />
+              <View>
+                <SectionHeader
+                  title="Counted this cycle"
+                  action={
+                    credential.archivedAt === null && (
+                      <TextButton label="Add CE" onPress={() => router.navigate('/capture')} />
+                    )
+                  }
+                />
+                {sections.counted.length === 0 && (
+                  <Card>
+                    <Text variant="callout" tone="secondary">
+                      {cycle.requiredHours === 0
+                        ? 'No hours are required, but you can keep its certificates here.'
+                        : 'Nothing yet. CE dated within this cycle shows up here.'}
+                    </Text>
+                  </Card>
+                )}
+              </View>
+            </>
+          )}
         </View>
       }
       ListFooterComponent={
-        isFooterMounted ? (
+        isContentMounted ? (
           <View style={[styles.stack, styles.spaced]}>
             {sections.otherCycleCount > 0 && (
               <FormNote
