@@ -41,22 +41,22 @@
         }
       }
       /* Gives react-native-web's switch (a track, a thumb and an input) the shape of the phone's. */
-      /* Matched by its inline size: div:has() triples the time of style recalculation in a scroll. */
+      /* Matched by inline styles: a `div` selector would restyle every row of a list as it scrolls. */
       [style='height: 20px; width: 40px;'] {
         width: 48px !important;
         height: 28px !important;
 
-        > div:nth-child(1) {
+        > [style]:nth-child(1) {
           height: 100% !important;
           border-radius: 14px !important;
         }
-        > div:nth-child(2) {
+        > [style]:nth-child(2) {
           width: 24px !important;
           height: 24px !important;
           margin: 2px !important;
           background-color: #fff !important;
         }
-        &:has(> input:checked) > div:nth-child(2) {
+        &:has(> input:checked) > [style]:nth-child(2) {
           margin-left: -26px !important;
         }
       }
