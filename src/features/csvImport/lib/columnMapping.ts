@@ -20,6 +20,8 @@ const HEADER_SYNONYMS = {
     'event',
     'name',
     'description',
+    'topic',
+    'subject',
   ],
   provider: [
     'provider name',
@@ -44,6 +46,11 @@ const HEADER_SYNONYMS = {
     'clock hours',
     'total hours',
     'credits earned',
+    'ce credits',
+    'cme credits',
+    'cle credits',
+    'cpe credits',
+    'total credits',
     'hrs',
     'credits',
     'credit',
@@ -52,10 +59,12 @@ const HEADER_SYNONYMS = {
     'cpe',
     'pdus',
     'pdu',
+    'pdh',
     'points',
     'ce',
     'ceus',
     'ceu',
+    'minutes',
   ],
   completedOn: [
     'completion date',
@@ -65,6 +74,8 @@ const HEADER_SYNONYMS = {
     'date attended',
     'date taken',
     'date earned',
+    'activity date',
+    'course date',
     'end date',
     'date',
   ],
@@ -82,7 +93,7 @@ export type CsvField = keyof typeof HEADER_SYNONYMS;
 /** The column index of each field that has a column. */
 export type ColumnMapping = Partial<Record<CsvField, number>>;
 
-export const REQUIRED_FIELDS = ['title', 'hours', 'completedOn'] as const satisfies CsvField[];
+const REQUIRED_FIELDS = ['title', 'hours', 'completedOn'] as const satisfies CsvField[];
 
 export const FIELD_LABELS = {
   title: 'Title',
@@ -97,7 +108,7 @@ export const FIELD_LABELS = {
 const CSV_FIELDS = Object.keys(HEADER_SYNONYMS) as CsvField[];
 
 /** Ignores case, separators and a parenthesized hint: "Date (MM/DD/YY)" and "course_title" match. */
-const toHeaderKey = (header: string) => normalizeText(header).replace(/\([^()]*\)|[^a-z]/g, '');
+const toHeaderKey = (header: string) => normalizeText(header).replace(/\([^()]*\)|[^a-z\d]/g, '');
 
 const headerKeysByField = new Map(
   CSV_FIELDS.map((field) => [
@@ -106,16 +117,25 @@ const headerKeysByField = new Map(
   ]),
 );
 
+/** A column serves the first field that it matches, so "Topic" is the title when no other column is. */
 export function matchColumns(headers: string[]): ColumnMapping {
   const headerKeys = headers.map(toHeaderKey);
   const mapping: ColumnMapping = {};
   for (const [field, knownKeys] of headerKeysByField) {
-    const matchedKey = knownKeys.find((key) => headerKeys.includes(key));
-    if (matchedKey !== undefined) {
-      mapping[field] = headerKeys.indexOf(matchedKey);
+    const columnIndex = knownKeys
+      .map((key) => headerKeys.indexOf(key))
+      .find((index) => index >= 0 && !Object.values(mapping).includes(index));
+    if (columnIndex !== undefined) {
+      mapping[field] = columnIndex;
     }
   }
   return mapping;
+}
+
+/** Returns an empty string when `field` has no column or the row is too short. */
+export function getMappedCell(cells: string[], mapping: ColumnMapping, field: CsvField): string {
+  const columnIndex = mapping[field];
+  return columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
 }
 
 export function getUnmappedFields(mapping: ColumnMapping) {

@@ -5,6 +5,7 @@ import { FreeLimitError } from '@/entities/entitlement/service';
 import { loadCredentialTotals } from '@/entities/progress/service';
 import { formatActivitiesCsv } from '@/features/export/lib/csv/activitiesCsv';
 import { getExportContent, loadExportSource } from '@/features/export/lib/exportContent';
+import { mergeRecordSets, selectRecordSet } from '@/features/sync/lib/recordStorage';
 import { floridaCredential, texasCredential } from '@dev/testing/factories';
 import {
   addActivity,
@@ -94,6 +95,18 @@ describe('the app’s own export', () => {
     expect(selectActivity(target.store.database, activityId).updatedAt).toBeLessThan(
       selectActivity(source.store.database, activityId).updatedAt,
     );
+  });
+
+  it('is not duplicated by a sync after an import, an Undo and a second import', async () => {
+    const source = await createExportingRuntime();
+    const target = await createTestRuntime();
+    const activityIds = importText(target, exportText(source));
+    target.store.write((transaction) => deleteImportedActivities(transaction, activityIds));
+    importText(target, exportText(source));
+
+    mergeRecordSets(target.store, [selectRecordSet(source.store.database)]);
+
+    expect(describeActivities(target)).toEqual(describeActivities(source));
   });
 });
 

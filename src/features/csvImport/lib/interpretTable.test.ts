@@ -47,8 +47,19 @@ describe('a file as people save it', () => {
     ],
     ['a title above the header', `My CE log, 2026\n\n${CLEAN_TEXT}`],
     ['empty rows', CLEAN_TEXT.replaceAll('\n', '\n,,,\n\n')],
+    ['a total row', `${CLEAN_TEXT}Total hours,,,1.5`],
+    ['a repeated header', `${CLEAN_TEXT}Title,Provider,Date,Hours`],
+    ['"Topic" above the titles', CLEAN_TEXT.replace('Title', 'Topic')],
+    ['minutes', CLEAN_TEXT.replace('Hours', 'Credit (minutes)').replace('1.5', '90')],
+    [
+      'a column of Category 1 credits',
+      CLEAN_TEXT.replace('Hours', 'Hours,Category 1').replace('1.5', '1.5,1.5'),
+    ],
   ])('gives the same row with %s', (_description, text) => {
-    expect(getFields(text)).toEqual([CLEAN_FIELDS]);
+    expect(interpretText(text).rows).toMatchObject({
+      parsedRows: [{ fields: CLEAN_FIELDS }],
+      rejectedRows: [],
+    });
   });
 
   it('keeps the first row of a file without a header', () => {
@@ -71,8 +82,11 @@ describe('an ambiguous file', () => {
     expect(getFields(ambiguousText, { dateOrder: 'dayFirst' })[0].completedOn).toBe('2026-04-03');
   });
 
-  it('gives no rows until the size of a CEU is chosen', () => {
-    expect(interpretText(CLEAN_TEXT.replace('Hours', 'CEUs'))).toMatchObject({
+  it.each([
+    ['header', CLEAN_TEXT.replace('Hours', 'CEUs')],
+    ['cell', CLEAN_TEXT.replace('1.5', '1.5 CEUs')],
+  ])('gives no rows until the size of the CEU in a %s is chosen', (_location, text) => {
+    expect(interpretText(text)).toMatchObject({
       hasCeuColumn: true,
       rows: null,
     });
@@ -105,8 +119,12 @@ describe('a refused file', () => {
     ['empty', Buffer.from('Title,Date,Hours\n')],
     ['notText', Buffer.from(CLEAN_TEXT.replace('Harbor', 'Région'), 'latin1')],
     [
-      'unclosedQuote',
+      'malformedQuote',
       Buffer.from(`${CLEAN_TEXT}"Open,Harbor,2026-03-25,1\nNext,Harbor,2026-03-25,1`),
+    ],
+    [
+      'malformedQuote',
+      Buffer.from(`${CLEAN_TEXT}"Hard" Talks,Harbor,2026-03-25,1\n"Falls",Harbor,2026-03-25,2`),
     ],
     ['tooManyRows', Buffer.from(CLEAN_TEXT + 'Course,Harbor,2026-03-25,1\n'.repeat(20_000))],
     ['tooLarge', Buffer.alloc(10 * 1024 * 1024 + 1)],

@@ -1,7 +1,13 @@
 import type { CalendarDate } from '@/shared/lib/calendarDate';
 
-import { type ColumnMapping, getUnmappedFields } from './columnMapping';
+import {
+  type ColumnMapping,
+  type CsvField,
+  getMappedCell,
+  getUnmappedFields,
+} from './columnMapping';
 import { type DateOrder, inferDateOrder } from './dateCells';
+import { getColumnUnit, parseQuantity } from './hoursCells';
 import { parseActivityRows } from './parseActivityRows';
 import type { CsvTable } from './readCsvTable';
 
@@ -11,31 +17,31 @@ export interface ImportChoices {
   hoursPerCeu: null | number;
 }
 
-/** A CEU is one hour to some providers and ten to others, so only the user knows. */
-function isCeuColumn({ headers }: CsvTable, mapping: ColumnMapping): boolean {
-  const header = headers[mapping.hours ?? -1] ?? '';
-  return /\bceus?\b/i.test(header) && !/\b(?:hours?|hrs?)\b/i.test(header);
-}
-
 /** Returns what the user must be asked about `table`, and its rows once each question has an answer. */
 export function interpretTable(
   table: CsvTable,
   { mapping, ...answers }: ImportChoices,
   today: CalendarDate,
 ) {
+  const getColumn = (field: CsvField) =>
+    table.rows.map(({ cells }) => getMappedCell(cells, mapping, field));
   const unmappedFields = getUnmappedFields(mapping);
-  const dateOrderFinding = inferDateOrder(
-    table.rows.map(({ cells }) => cells[mapping.completedOn ?? -1] ?? ''),
+  const dateOrderFinding = inferDateOrder(getColumn('completedOn'));
+  const columnUnit = getColumnUnit(getMappedCell(table.headers, mapping, 'hours'));
+  // A CEU is one hour to some providers and ten to others, so only the user knows.
+  const hasCeuColumn = [...new Set(getColumn('hours'))].some(
+    (cell) => parseQuantity(cell, columnUnit)?.unit === 'ceu',
   );
-  const hasCeuColumn = isCeuColumn(table, mapping);
   const dateOrder = dateOrderFinding.order ?? answers.dateOrder;
-  const hoursPerUnit = hasCeuColumn ? answers.hoursPerCeu : 1;
-  const isAnswered = unmappedFields.length === 0 && dateOrder !== null && hoursPerUnit !== null;
+  const hoursPerCeu = hasCeuColumn ? answers.hoursPerCeu : 1;
+  const isAnswered = unmappedFields.length === 0 && dateOrder !== null && hoursPerCeu !== null;
 
   return {
     unmappedFields,
     hasCeuColumn,
     ambiguousDateCell: dateOrderFinding.order === null ? dateOrderFinding.ambiguousCell : null,
-    rows: isAnswered ? parseActivityRows(table, { mapping, dateOrder, hoursPerUnit, today }) : null,
+    rows: isAnswered
+      ? parseActivityRows(table, { mapping, dateOrder, columnUnit, hoursPerCeu, today })
+      : null,
   };
 }

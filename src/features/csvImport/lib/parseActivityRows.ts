@@ -4,30 +4,28 @@ import { GENERAL_CATEGORY } from '@/entities/category/model';
 import { parseCategoryHoursList } from '@/features/export/lib/csv/csvCells';
 import type { CalendarDate } from '@/shared/lib/calendarDate';
 import {
-  fromHundredths,
   isActivityHoursInRange,
   MAX_ACTIVITY_HOURS,
   MIN_ACTIVITY_HOURS,
-  parseHours,
   sumHours,
-  toHundredths,
 } from '@/shared/lib/hours';
 import { collapseWhitespace } from '@/shared/lib/normalizeText';
 
-import type { ColumnMapping, CsvField } from './columnMapping';
+import { type ColumnMapping, type CsvField, getMappedCell } from './columnMapping';
 import { type DateOrder, parseDateCell } from './dateCells';
+import { type HoursUnit, parseHoursCell } from './hoursCells';
 import type { CsvRow, CsvTable } from './readCsvTable';
 
-const DURATION_PATTERN = /^(\d{1,3}):([0-5]\d)(?::00)?$/;
-const UNIT_PATTERN = /\s(?:contact hours?|credit hours?|credits?)$/i;
+const TOTAL_LABEL_PATTERN =
+  /^(?:\d{4} |grand |sub-?)?totals?(?: hours| credits| ceus| earned| \d{4})?:?$/i;
 const UUID_PATTERN = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const MAX_QUOTED_LENGTH = 40;
 
 export interface ParseOptions {
   mapping: ColumnMapping;
   dateOrder: DateOrder;
-  /** 10 when the hours column holds CEUs of ten hours each, and otherwise 1. */
-  hoursPerUnit: number;
+  columnUnit: HoursUnit;
+  hoursPerCeu: number;
   today: CalendarDate;
 }
 
@@ -50,15 +48,6 @@ export interface RejectedRow {
 const quoteCell = (cell: string) =>
   `“${cell.length > MAX_QUOTED_LENGTH ? `${cell.slice(0, MAX_QUOTED_LENGTH)}…` : cell}”`;
 
-function parseHoursCell(cell: string, hoursPerUnit: number): null | number {
-  const [, wholeHours, minutes] = DURATION_PATTERN.exec(cell) ?? [];
-  if (wholeHours !== undefined) {
-    return fromHundredths(Math.floor(Number(wholeHours) * 100 + (Number(minutes) * 100) / 60));
-  }
-  const unitCount = parseHours(collapseWhitespace(cell).replace(UNIT_PATTERN, ''));
-  return unitCount === null ? null : fromHundredths(toHundredths(unitCount) * hoursPerUnit);
-}
-
 function describeHoursProblem(cell: string): string {
   return cell === ''
     ? 'The hours are missing.'
@@ -79,8 +68,8 @@ function parseRow(
   columnCount: number,
   options: ParseOptions,
 ): ParsedRow | RejectedRow {
-  const { mapping, dateOrder, hoursPerUnit, today } = options;
-  const getCell = (field: CsvField) => cells[mapping[field] ?? -1] ?? '';
+  const { mapping, dateOrder, columnUnit, hoursPerCeu, today } = options;
+  const getCell = (field: CsvField) => getMappedCell(cells, mapping, field);
   const rejectRow = (cause: string) => ({ rowNumber, cause });
 
   // An unquoted comma shifts every later cell, so "1,5" would be read as 1 hour.
@@ -93,7 +82,7 @@ function parseRow(
   if (title === '') {
     return rejectRow('The title is missing.');
   }
-  const hours = parseHoursCell(getCell('hours'), hoursPerUnit);
+  const hours = parseHoursCell(getCell('hours'), columnUnit, hoursPerCeu);
   if (hours === null || !isActivityHoursInRange(hours)) {
     return rejectRow(describeHoursProblem(getCell('hours')));
   }
@@ -112,7 +101,9 @@ function parseRow(
     );
   }
   const creditedHours =
-    getCell('creditedHours') === '' ? hours : parseHoursCell(getCell('creditedHours'), 1);
+    getCell('creditedHours') === ''
+      ? hours
+      : parseHoursCell(getCell('creditedHours'), 'hour', hoursPerCeu);
   if (creditedHours === null || !isActivityHoursInRange(creditedHours)) {
     return rejectRow(describeHoursProblem(getCell('creditedHours')));
   }
@@ -136,8 +127,19 @@ function parseRow(
   };
 }
 
+/** A total, or the header repeated above another year's rows. */
+function isLayoutRow(cells: string[], headers: string[], mapping: ColumnMapping): boolean {
+  const dateCell = getMappedCell(cells, mapping, 'completedOn');
+  return (
+    dateCell === getMappedCell(headers, mapping, 'completedOn') ||
+    (!/\d/.test(dateCell) && cells.some((cell) => TOTAL_LABEL_PATTERN.test(cell)))
+  );
+}
+
 export function parseActivityRows({ headers, rows }: CsvTable, options: ParseOptions) {
-  const results = rows.map((row) => parseRow(row, headers.length, options));
+  const results = rows
+    .filter(({ cells }) => !isLayoutRow(cells, headers, options.mapping))
+    .map((row) => parseRow(row, headers.length, options));
   return {
     parsedRows: results.filter((result) => 'fields' in result),
     rejectedRows: results.filter((result) => 'cause' in result),

@@ -13,9 +13,10 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** How far down a header can be, below a title and empty rows. */
 const HEADER_SEARCH_ROW_COUNT = 30;
 const MIN_COLUMN_COUNT = 3;
+const MIN_KNOWN_HEADER_COUNT = 2;
 
 export class CsvFileError extends ExpectedError<
-  'empty' | 'notText' | 'tooLarge' | 'tooManyRows' | 'unclosedQuote'
+  'empty' | 'malformedQuote' | 'notText' | 'tooLarge' | 'tooManyRows'
 > {}
 
 export interface CsvRow {
@@ -57,11 +58,11 @@ function findLayout(text: string): Layout | undefined {
       preview: HEADER_SEARCH_ROW_COUNT,
       fastMode: false,
     }).data.map((cells, rowIndex) => ({ delimiter, rowIndex, cells })),
-  ).filter(({ cells }) => countFilledCells(cells) >= MIN_COLUMN_COUNT - 1);
+  ).filter(({ cells }) => countFilledCells(cells) >= MIN_KNOWN_HEADER_COUNT);
   const [bestMatch] = [...layouts].sort(
     (first, second) => countMatchedColumns(second.cells) - countMatchedColumns(first.cells),
   );
-  if (bestMatch && countMatchedColumns(bestMatch.cells) >= 2) {
+  if (bestMatch && countMatchedColumns(bestMatch.cells) >= MIN_KNOWN_HEADER_COUNT) {
     return bestMatch;
   }
   return layouts
@@ -79,12 +80,12 @@ function parseRows(text: string, delimiter: string, firstRowIndex: number): CsvR
     delimiter,
     step({ data: cells, errors }) {
       rowNumber += 1;
-      // An unclosed quote swallows the rows after it, so nothing past it can be trusted.
-      if (errors.some((error) => error.code === 'MissingQuotes')) {
+      // A malformed quoted cell extends to the next valid closing quote, across any rows between.
+      if (errors.some((error) => error.type === 'Quotes')) {
         throw new CsvFileError(
-          'unclosedQuote',
-          `Row ${rowNumber} has a quotation mark that is never closed.`,
-          `row (${rowNumber}) has an unclosed quote`,
+          'malformedQuote',
+          `Row ${rowNumber} has a cell that starts with a quotation mark but doesn’t end with one.`,
+          `row (${rowNumber}) has a malformed quoted cell`,
         );
       }
       if (rowNumber > firstRowIndex && countFilledCells(cells) > 0) {
@@ -93,7 +94,7 @@ function parseRows(text: string, delimiter: string, firstRowIndex: number): CsvR
       if (rows.length > MAX_ROW_COUNT) {
         throw new CsvFileError(
           'tooManyRows',
-          'This file is longer than the 20,000-row limit.',
+          `This file is longer than the ${MAX_ROW_COUNT.toLocaleString('en-US')}-row limit.`,
           `row count exceeds ${MAX_ROW_COUNT}`,
         );
       }
