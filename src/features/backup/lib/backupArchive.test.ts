@@ -68,6 +68,17 @@ test('a backup that was extracted and compressed again inside a directory restor
   expect(await readCertificateTexts(target)).toEqual([CERTIFICATE_TEXT]);
 });
 
+test('a backup that was compressed again with backslashes in its names restores', async () => {
+  const entries = Object.entries(unzipSync(archiveBytes)).map(([name, bytes]) => [
+    name.replace('/', '\\'),
+    bytes,
+  ]);
+
+  const { target } = await restoreOnNewDevice(zipSync(Object.fromEntries(entries)));
+
+  expect(await readCertificateTexts(target)).toEqual([CERTIFICATE_TEXT]);
+});
+
 test('a backup is appended in chunks of at most 257 KiB', async () => {
   const runtime = await createTestRuntime();
   await addActivityWithFile(runtime, new Uint8Array(2_000_000));

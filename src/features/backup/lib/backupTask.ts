@@ -6,6 +6,7 @@ import { logError } from '@/shared/lib/logError';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import { memoizeByRuntime } from '@/shared/runtime/memoizeByRuntime';
 
+import type { ProgressListener } from './backupFormat';
 import type { Backup } from './openBackup';
 import { previewRestore, restoreBackup, type RestoreResult } from './restoreBackup';
 import type { RestoreSummary } from './restorePlan';
@@ -34,7 +35,7 @@ export const getBackupTaskStore = memoizeByRuntime(() =>
 async function runOperation(
   runtime: Runtime,
   operation: BackupOperation,
-  runSteps: (onProgress: (fraction: number) => void) => Promise<BackupTask>,
+  runSteps: (onProgress: ProgressListener) => Promise<BackupTask>,
 ): Promise<void> {
   const taskStore = getBackupTaskStore(runtime);
   if (taskStore.getState().status === 'running') {

@@ -21,7 +21,8 @@ export interface Backup {
   readCertificate(certificate: CertificateRow): Promise<null | Uint8Array>;
 }
 
-const getBaseName = (entryName: string) => entryName.slice(entryName.lastIndexOf('/') + 1);
+/** Some Windows tools separate directories with a backslash. */
+const getBaseName = (entryName: string) => entryName.replace(/^.*[/\\]/, '');
 
 function parseManifest(bytes: Uint8Array): Manifest {
   try {

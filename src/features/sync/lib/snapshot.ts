@@ -8,7 +8,7 @@ import type { RemoteSnapshot } from '@/shared/services/syncStore';
 import { parseRecordSet } from './parseRecordSet';
 import { getLastUpdatedAt, type RecordSet } from './recordSet';
 
-export const SNAPSHOT_VERSION = 1;
+const SNAPSHOT_VERSION = 1;
 const SNAPSHOT_FORMAT = 'perennial-snapshot';
 const LINE_FEED = 0x0a;
 const ID_CHECKSUM_LENGTH = 32;

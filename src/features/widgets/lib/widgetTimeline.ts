@@ -17,7 +17,7 @@ import type {
 import type { AccentName } from '@/shared/theme/accents';
 
 /** WidgetKit renders every entry in advance, within the extension's memory limit. */
-export const TIMELINE_DAY_COUNT = 60;
+const TIMELINE_DAY_COUNT = 60;
 const MAX_RING_COUNT = 3;
 /** Credentials times days that are evaluated between two yields: about one frame of work. */
 const EVALUATIONS_PER_BATCH = 300;
