@@ -1,6 +1,7 @@
 import { useLaunchIntents } from '@/features/shortcuts/lib/useLaunchIntents';
 import type { TabDefinition } from '@/shared/services/nativeControls';
 import { useServices } from '@/shared/services/ServicesContext';
+import { DoubleTapGuard } from '@/shared/ui/screens/DoubleTapGuard';
 
 const TABS: TabDefinition[] = [
   { name: 'index', label: 'Dashboard', sfSymbol: 'chart.pie', materialSymbol: 'donut_large' },
@@ -12,5 +13,10 @@ const TABS: TabDefinition[] = [
 export default function TabsLayout() {
   const { TabNavigator } = useServices().nativeControls;
   useLaunchIntents();
-  return <TabNavigator tabs={TABS} />;
+  return (
+    <>
+      <TabNavigator tabs={TABS} />
+      <DoubleTapGuard />
+    </>
+  );
 }

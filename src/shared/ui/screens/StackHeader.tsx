@@ -13,7 +13,7 @@ export interface StackHeaderProps {
   /** A back chevron by default, a close button, or a control such as "Discard". */
   leading?: 'back' | 'close' | ReactElement;
   trailing?: ReactNode;
-  /** Replaces `navigateBack` as the action of the back or close button. */
+  /** Replaces closing the screen, for the header's button and the system's back gesture. */
   onBack?: () => void;
 }
 

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { ToastOutlet } from '../toast/ToastOutlet';
+import { BackInterceptor } from './BackInterceptor';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { ScreenBodyContext, useIsScrolled } from './ScreenBodyContext';
 import { ScreenFrame } from './ScreenFrame';
@@ -62,6 +63,7 @@ export function StackScreen({
       >
         <ToastOutlet />
       </KeyboardStickyView>
+      {headerProps.onBack && <BackInterceptor onBack={headerProps.onBack} />}
       <DoubleTapGuard />
     </ScreenFrame>
   );

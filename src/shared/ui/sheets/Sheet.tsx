@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -20,10 +21,13 @@ interface SheetProps {
 }
 
 export function Sheet({ isVisible, ...contentProps }: SheetProps) {
+  // A modal would cover the screen that a notification or a shortcut opens above this one.
+  const isFocused = useIsFocused();
+
   return (
     <Modal
       aria-label={contentProps.title}
-      visible={isVisible}
+      visible={isVisible && isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
