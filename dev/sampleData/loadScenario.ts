@@ -13,7 +13,7 @@ import { SAMPLE_ACTIVITIES, SAMPLE_CREDENTIALS } from './sampleRecords';
 type SampleCertificateReader = (fileName: string) => Promise<PickedFile>;
 
 /** Ten times a heavy user's records. */
-export const LARGE_SCENARIO_SIZE = { credentialCount: 100, activityCount: 5000 };
+const LARGE_SCENARIO_SIZE = { credentialCount: 100, activityCount: 5000 };
 
 async function addSampleRecords(runtime: Runtime, readSampleCertificate: SampleCertificateReader) {
   const credentialIds = runtime.store.write((transaction) => ({
