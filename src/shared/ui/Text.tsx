@@ -24,8 +24,12 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'left' | 'right';
 }
 
-/** A no-break space keeps "8 h" on one line. */
-const joinHoursUnit = (text: string) => text.replace(/(\d) h\b/g, '$1\u00a0h');
+const UNBREAKABLE_SPACE_PATTERN =
+  /\d h\b|\b(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec) \d/g;
+
+/** A no-break space keeps "8 h" and "Apr 30" on one line. */
+const insertNoBreakSpaces = (text: string) =>
+  text.replace(UNBREAKABLE_SPACE_PATTERN, (match) => match.replace(' ', '\u00a0'));
 
 export function Text({
   align,
@@ -42,7 +46,7 @@ export function Text({
       {...props}
       style={[styles.text(variant, tone, align), isTabular && styles.tabular, style]}
     >
-      {typeof children === 'string' ? joinHoursUnit(children) : children}
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
     </NativeText>
   );
 }

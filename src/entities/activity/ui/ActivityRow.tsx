@@ -25,6 +25,7 @@ interface ActivityRowProps {
 /** Opens Activity Detail when pressed. */
 export function ActivityRow({ activity, hours, omitsYear = false, subtitle }: ActivityRowProps) {
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const { certificateId, completedOn, id, provider, title } = activity;
   const dateText = omitsYear ? formatMonthDay(completedOn) : formatNearDate(completedOn, today);
 
@@ -48,36 +49,15 @@ export function ActivityRow({ activity, hours, omitsYear = false, subtitle }: Ac
       accessory={null}
       onPress={() => openActivity(id)}
     >
-      {subtitle === undefined && <Byline provider={provider} dateText={dateText} />}
+      {subtitle === undefined && (
+        <Text variant="caption" tone="secondary" numberOfLines={isLargeText ? undefined : 1}>
+          {provider === '' ? dateText : `${dateText} · ${provider}`}
+        </Text>
+      )}
     </ListRow>
-  );
-}
-
-/** Truncates a long provider, never the date. */
-function Byline({ dateText, provider }: { dateText: string; provider: string }) {
-  const isLargeText = useIsLargeText();
-  if (isLargeText || provider === '') {
-    return (
-      <Text variant="caption" tone="secondary">
-        {provider === '' ? dateText : `${provider} · ${dateText}`}
-      </Text>
-    );
-  }
-  return (
-    <View style={styles.byline}>
-      <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.provider}>
-        {provider}
-      </Text>
-      <Text variant="caption" tone="secondary" style={styles.date}>
-        · {dateText}
-      </Text>
-    </View>
   );
 }
 
 const styles = StyleSheet.create({
   hours: { alignItems: 'flex-end' },
-  byline: { flexDirection: 'row', gap: 4 },
-  provider: { flexShrink: 1 },
-  date: { flexShrink: 0 },
 });

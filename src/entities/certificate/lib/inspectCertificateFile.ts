@@ -31,7 +31,7 @@ const USER_MESSAGES = {
   unsupported: 'This file type isn’t supported. Use a PDF, JPEG, PNG or HEIC file.',
 };
 
-export class CertificateFileError extends ExpectedError<keyof typeof USER_MESSAGES> {
+class CertificateFileError extends ExpectedError<keyof typeof USER_MESSAGES> {
   constructor(reason: keyof typeof USER_MESSAGES, message: string, options?: ErrorOptions) {
     super(reason, USER_MESSAGES[reason], message, options);
   }

@@ -20,7 +20,7 @@ const MIN_YEAR_MONTH_COUNT = 6;
 
 const sumCredits = (credits: Credit[]) => sumHours(credits.map((credit) => credit.creditedHours));
 
-export const sumDeficits = (requirements: Requirement[]) =>
+const sumDeficits = (requirements: Requirement[]) =>
   sumHours(requirements.map((requirement) => requirement.deficitHours));
 
 function createRequirement(requiredHours: number, earnedHours: number): Requirement {

@@ -165,3 +165,14 @@ describe('after a renewal', () => {
     expect(getHeadline(getActiveProgressList([totals], today)).title).toBe(expectedTitle);
   });
 });
+
+it('names the owed topics when the total is met', () => {
+  const progress = createProgress(floridaCredential, '2027-01-10', {
+    general: 22,
+    'human-trafficking': 2,
+  });
+
+  expect(getHeadline([progress]).detail).toBe(
+    '4 h short. Still open: Medical errors, Laws and rules.',
+  );
+});

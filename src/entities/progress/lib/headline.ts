@@ -88,9 +88,20 @@ function createBehindHeadline(progress: Progress): Headline {
 const isTotalMetAndShort = ({ earnedFraction, deficitHours }: Progress) =>
   earnedFraction === 1 && deficitHours > 0;
 
+/** Names the topics, because "4 h short" beside a full ring reads as a mistake. */
+function describeOwedMinimums(progress: Progress): string {
+  const owedNames = progress.categories
+    .filter((row) => row.deficitHours > 0)
+    .map((row) => getCategoryName(row.category));
+  const deficitText = describeDeficit(progress);
+  return owedNames.length > 1
+    ? `${deficitText}. Still open: ${owedNames.join(', ')}.`
+    : `${deficitText}.`;
+}
+
 function describeRenewalTask(progress: Progress): string {
   if (isTotalMetAndShort(progress)) {
-    return `${describeDeficit(progress)}.`;
+    return describeOwedMinimums(progress);
   }
   if (progress.deficitHours > 0) {
     return describeRemainingHours(progress);

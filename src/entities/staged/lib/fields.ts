@@ -2,7 +2,7 @@ import type { CategoryHours, CategoryId } from '@/entities/category/model';
 import type { CalendarDate } from '@/shared/lib/calendarDate';
 import type { Box } from '@/shared/services/documentReader';
 
-export const PASSING_SCORE = 0.85;
+const PASSING_SCORE = 0.85;
 export const FIELD_NAMES = ['title', 'provider', 'hours', 'completedOn', 'category'] as const;
 
 export type FieldName = (typeof FIELD_NAMES)[number];

@@ -67,7 +67,7 @@ describe('attachCertificate', () => {
     );
     expect(getCertificateId(activityId)).not.toBe(certificate.id);
 
-    undoAttachment();
+    runtime.store.write(undoAttachment);
     expect(getCertificateId(activityId)).toBe(certificate.id);
   });
 });

@@ -11,6 +11,7 @@ import {
   findActivityWithCertificate,
   findOpenItemWithCertificate,
 } from '@/features/capture/lib/duplicates';
+import type { Transaction } from '@/shared/database/dataStore';
 import { ExpectedError, getErrorMessage } from '@/shared/lib/errorMessage';
 import { logError } from '@/shared/lib/logError';
 import type { Runtime } from '@/shared/runtime/createRuntime';
@@ -74,19 +75,18 @@ export async function saveNewActivity(
       );
 }
 
-/** Returns the function that restores the previous certificate. */
+/** Returns the write that restores the previous certificate. */
 export async function attachCertificate(
   runtime: Runtime,
   { certificateId, id }: Pick<Activity, 'certificateId' | 'id'>,
   attachment: Attachment,
-): Promise<() => void> {
+): Promise<(transaction: Transaction) => void> {
   await storeCertificate(runtime, attachment, (transaction, certificate) =>
     updateActivity(transaction, id, { certificateId: certificate.id }),
   );
-  return () =>
-    runtime.store.write((transaction) => {
-      if (selectActivity(transaction.database, id) !== null) {
-        updateActivity(transaction, id, { certificateId });
-      }
-    });
+  return (transaction) => {
+    if (selectActivity(transaction.database, id) !== null) {
+      updateActivity(transaction, id, { certificateId });
+    }
+  };
 }

@@ -15,7 +15,7 @@ import type { StackHeaderProps } from '@/shared/ui/screens/StackHeader';
 import { StackScreen } from '@/shared/ui/screens/StackScreen';
 import { useUnsavedChangesGuard } from '@/shared/ui/screens/useUnsavedChangesGuard';
 import { TextButton } from '@/shared/ui/TextButton';
-import { showToast } from '@/shared/ui/toast/toastStore';
+import { dismissToast, showToast } from '@/shared/ui/toast/toastStore';
 
 import type { ValidatedActivity } from '../lib/activitySchema';
 import {
@@ -99,6 +99,8 @@ export function ActivityForm({
 
   const saveActivity = async (activity: ValidatedActivity) => {
     setIsSaveStarted(true);
+    // An earlier deletion's Undo would exceed the free limit after this save.
+    dismissToast();
     try {
       const savedId = await onSave({ ...activity, certificateId });
       playSaveHaptic();
@@ -153,7 +155,7 @@ export function ActivityForm({
           categorySources={categorySources}
         />
       </View>
-      <LinkFields control={control} options={linkOptions} />
+      <LinkFields control={control} options={linkOptions} hasDate={values.completedOn !== ''} />
       <View>
         {attachment}
         <OptionalFields control={control} values={values} linkOptions={linkOptions} />

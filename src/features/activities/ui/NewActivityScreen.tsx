@@ -1,5 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { selectCredentials } from '@/entities/credential/lib/queries';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
@@ -37,23 +39,25 @@ export function NewActivityScreen() {
             <CertificatePicker onAttach={setAttachment} />
           </Disclosure>
         ) : (
-          <ActionList>
-            <ListRow
-              icon="paperclip"
-              title={attachment.fileName}
-              titleLineCount={2}
-              subtitle="Will be attached when you save"
-              trailing={
-                <IconButton
-                  icon="close"
-                  iconSize={20}
-                  tone="secondary"
-                  accessibilityLabel="Remove the certificate"
-                  onPress={() => setAttachment(null)}
-                />
-              }
-            />
-          </ActionList>
+          <View style={styles.attachment}>
+            <ActionList>
+              <ListRow
+                icon="paperclip"
+                title={attachment.fileName}
+                titleLineCount={2}
+                subtitle="Will be attached when you save"
+                trailing={
+                  <IconButton
+                    icon="close"
+                    iconSize={20}
+                    tone="secondary"
+                    accessibilityLabel="Remove the certificate"
+                    onPress={() => setAttachment(null)}
+                  />
+                }
+              />
+            </ActionList>
+          </View>
         )
       }
       onSave={(draft) => saveNewActivity(runtime, draft, attachment)}
@@ -61,3 +65,5 @@ export function NewActivityScreen() {
     />
   );
 }
+
+const styles = StyleSheet.create((theme) => ({ attachment: { paddingBottom: theme.spacing.sm } }));

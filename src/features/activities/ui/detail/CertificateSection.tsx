@@ -10,7 +10,7 @@ import { Columns } from '@/shared/ui/Columns';
 import { playSaveHaptic } from '@/shared/ui/playSaveHaptic';
 import { Section } from '@/shared/ui/Section';
 import { showErrorToast } from '@/shared/ui/toast/showErrorToast';
-import { showToast } from '@/shared/ui/toast/toastStore';
+import { showUndoToast } from '@/shared/ui/toast/writeWithUndo';
 
 import { attachCertificate, type Attachment } from '../../lib/attachments';
 import { shareCertificate } from '../../lib/shareCertificate';
@@ -25,10 +25,8 @@ export function CertificateSection({ activity }: { activity: Activity }) {
   const attachFile = async (attachment: Attachment) => {
     const undoAttachment = await attachCertificate(runtime, activity, attachment);
     playSaveHaptic();
-    showToast({
-      message: certificateId === null ? 'Certificate attached' : 'Certificate replaced',
-      action: { label: 'Undo', onPress: undoAttachment },
-    });
+    const message = certificateId === null ? 'Certificate attached' : 'Certificate replaced';
+    showUndoToast(runtime.store, message, undoAttachment);
   };
 
   return certificateId === null ? (

@@ -98,6 +98,7 @@ function LinkableSection({
         {credentials.map((credential) => (
           <ListRow
             key={credential.id}
+            isEmphasized
             title={credential.name}
             subtitle={
               matchCredential(activity, credential) === 'matched'

@@ -20,13 +20,17 @@ const MAX_INLINE_ROW_COUNT = 6;
 interface LinkFieldsProps {
   control: ActivityFormControl;
   options: LinkOption[];
+  hasDate: boolean;
 }
 
-export function LinkFields({ control, options }: LinkFieldsProps) {
+export function LinkFields({ control, hasDate, options }: LinkFieldsProps) {
   const { field } = useController({ control, name: 'linkChoices' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [query, setQuery] = useState('');
   const checkedCount = options.filter((option) => option.isChecked).length;
+  const uncheckedNote = hasDate
+    ? 'With none checked, it’s saved but adds no hours to a license.'
+    : 'Choose the date, and matching licenses are checked for you.';
   const sheetOptions = isSheetOpen
     ? options.filter(({ credential }) =>
         normalizeText(credential.name).includes(normalizeText(query)),
@@ -58,14 +62,7 @@ export function LinkFields({ control, options }: LinkFieldsProps) {
   }
 
   return (
-    <Section
-      title="Counts toward"
-      footnote={
-        checkedCount === 0
-          ? 'With none checked, it’s saved but adds no hours to a license.'
-          : undefined
-      }
-    >
+    <Section title="Counts toward" footnote={checkedCount === 0 ? uncheckedNote : undefined}>
       <ActionList>
         {options.slice(0, MAX_INLINE_ROW_COUNT).map(renderRow)}
         {options.length > MAX_INLINE_ROW_COUNT && (

@@ -33,8 +33,7 @@ export function CredentialActions({ progress }: { progress: Progress }) {
             icon="refresh"
             title="Renew cycle"
             subtitle={isRenewable ? undefined : `Available from ${formatDate(cycle.cycleStart)}`}
-            isDisabled={!isRenewable}
-            onPress={actions.openRenewal}
+            onPress={isRenewable ? actions.openRenewal : undefined}
           />
         )}
         {!isLatestCycle && (

@@ -52,7 +52,7 @@ export function RequirementSections({ progress }: { progress: Progress }) {
   return (
     <>
       {(categories.length > 0 || cycle.carriedInHours !== null) && (
-        <Section title="Hours by category">
+        <Section title={categories.length > 0 ? 'Hours by category' : 'Hours so far'}>
           <ActionList>
             {categories.map((row) => (
               <RequirementRow

@@ -11,11 +11,11 @@ import { useVerification } from '../../lib/useVerification';
 import { VerifyResultForm } from './VerifyResultForm';
 import { VerifyUrlForm } from './VerifyUrlForm';
 
-function describeVerification({ board, lastVerifiedAt, licenseNumber, verifyResult }: Credential) {
+function describeVerification({ board, lastVerifiedAt, verifyResult }: Credential) {
   if (lastVerifiedAt === null) {
     return {
       title: 'Not verified yet',
-      subtitle: licenseNumber ? 'Copies your number to look up' : 'Look it up with your board',
+      subtitle: 'Look it up with your board',
       leading: <Icon name="shield" size={26} tone="secondary" />,
     };
   }

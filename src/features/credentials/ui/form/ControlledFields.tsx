@@ -18,10 +18,12 @@ interface ControlledDateFieldProps extends Omit<
 > {
   name: FieldName;
   isOptional?: boolean;
+  isErrorHidden?: boolean;
   onChange?: (date: CalendarDate) => void;
 }
 
 export function ControlledDateField({
+  isErrorHidden = false,
   isOptional = false,
   name,
   onChange,
@@ -33,7 +35,7 @@ export function ControlledDateField({
     <DateField
       {...fieldProps}
       value={field.value}
-      error={fieldState.error?.message}
+      error={isErrorHidden ? undefined : fieldState.error?.message}
       onClear={isOptional ? () => field.onChange('') : undefined}
       onChange={(date) => {
         field.onChange(date);

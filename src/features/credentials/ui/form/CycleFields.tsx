@@ -49,6 +49,8 @@ export function CycleFields({ cycleMonths = null, isStartExpectedInPast }: Cycle
           name="cycleStart"
           label="Cycle starts"
           placeholder="Automatic"
+          // Choosing the expiration date fills this field in.
+          isErrorHidden={derivingMonths !== null && cycleStart === ''}
           onChange={() => setIsStartUserSet(true)}
         />
         <ControlledHoursField name="requiredHours" label="Required hours" />
