@@ -4,7 +4,7 @@ import { TYPE_SCALE } from './typography';
 
 export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-export const RADII = { small: 8, field: 16, card: 20, sheet: 28, pill: 999 } as const;
+const RADII = { small: 8, field: 16, card: 20, sheet: 28, pill: 999 } as const;
 
 export function createTheme(colorScheme: ColorScheme, accentName: AccentName) {
   return {

@@ -13,7 +13,6 @@ const CONTENT_TONES = {
   tonal: 'accent',
   plain: 'accent',
   danger: 'danger',
-  plainDanger: 'danger',
 } satisfies Record<string, ContentTone>;
 
 export interface ButtonProps {
@@ -93,7 +92,6 @@ const styles = StyleSheet.create((theme) => ({
         tonal: { backgroundColor: theme.colors.accentContainer },
         danger: { backgroundColor: theme.colors.dangerContainer },
         plain: { backgroundColor: 'transparent' },
-        plainDanger: { backgroundColor: 'transparent' },
       },
     },
   },

@@ -2,41 +2,32 @@ import { Pressable } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { ContentTone } from '../theme/tones';
-import { Icon, type IconName } from './Icon';
 import { MAX_BAR_FONT_SCALE, Text } from './Text';
-import { DISABLED_OPACITY, MIN_TOUCH_TARGET, PRESSED_OPACITY } from './touchTarget';
+import { MIN_TOUCH_TARGET, PRESSED_OPACITY } from './touchTarget';
 import { type PressHandler, useExclusivePress } from './useExclusivePress';
 
 interface TextButtonProps {
   label: string;
   onPress: PressHandler;
   tone?: ContentTone;
-  trailingIcon?: IconName;
-  isDisabled?: boolean;
   accessibilityLabel?: string;
 }
 
 /** A compact text action for a header, a section title, a banner or a toast. */
 export function TextButton({
   accessibilityLabel,
-  isDisabled = false,
   label,
   onPress,
   tone = 'accent',
-  trailingIcon,
 }: TextButtonProps) {
   const { handlePress, isPending } = useExclusivePress(onPress);
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel ?? label}
-      disabled={isDisabled || isPending}
+      disabled={isPending}
       onPress={handlePress}
-      style={({ pressed }) => [
-        styles.button,
-        pressed && styles.pressed,
-        isDisabled && styles.disabled,
-      ]}
+      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       <Text
         variant="bodyStrong"
@@ -46,7 +37,6 @@ export function TextButton({
       >
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} />}
     </Pressable>
   );
 }
@@ -56,7 +46,6 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: theme.spacing.xs,
     maxWidth: '100%',
     minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
@@ -64,5 +53,4 @@ const styles = StyleSheet.create((theme) => ({
   },
   label: { flexShrink: 1 },
   pressed: { opacity: PRESSED_OPACITY },
-  disabled: { opacity: DISABLED_OPACITY },
 }));

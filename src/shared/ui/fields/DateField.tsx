@@ -12,13 +12,10 @@ interface DateFieldProps extends FieldProps {
   onChange: (date: CalendarDate) => void;
   onClear?: () => void;
   placeholder?: string;
-  /** The date that the picker opens on while there is no value; today by default. */
-  initialDate?: CalendarDate;
   maximumDate?: CalendarDate;
 }
 
 export function DateField({
-  initialDate,
   maximumDate,
   onChange,
   placeholder = 'Choose a date',
@@ -29,7 +26,7 @@ export function DateField({
   const [pickerDate, setPickerDate] = useState<CalendarDate | null>(null);
 
   const openPicker = () => {
-    const date = value || (initialDate ?? toCalendarDate(clock.getTimeMs()));
+    const date = value || toCalendarDate(clock.getTimeMs());
     setPickerDate(maximumDate !== undefined && date > maximumDate ? maximumDate : date);
   };
 

@@ -18,12 +18,10 @@ interface SearchFieldProps {
   placeholder: string;
   /** The placeholder by default. */
   accessibilityLabel?: string;
-  autoFocus?: boolean;
 }
 
 export function SearchField({
   accessibilityLabel,
-  autoFocus,
   onChangeQuery,
   placeholder,
   query,
@@ -55,7 +53,6 @@ export function SearchField({
         placeholder={placeholder}
         value={text}
         onChangeText={changeText}
-        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}

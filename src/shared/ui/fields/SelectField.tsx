@@ -8,16 +8,11 @@ interface SelectFieldProps<Value> extends FieldProps {
   options: readonly SelectOption<Value>[];
   value: null | Value;
   onChange: (value: Value) => void;
-  onClear?: () => void;
-  placeholder?: string;
-  isSearchable?: boolean;
 }
 
 export function SelectField<Value extends number | string>({
-  isSearchable,
   onChange,
   options,
-  placeholder = 'Choose',
   value,
   ...fieldProps
 }: SelectFieldProps<Value>) {
@@ -27,14 +22,13 @@ export function SelectField<Value extends number | string>({
       <PickerField
         {...fieldProps}
         valueText={options.find((option) => option.value === value)?.label ?? null}
-        placeholder={placeholder}
+        placeholder="Choose"
         isOpen={isOpen}
         onOpen={() => setIsOpen(true)}
       />
       <OptionSheet
         title={fieldProps.label}
         isVisible={isOpen}
-        isSearchable={isSearchable}
         options={options}
         value={value}
         onSelect={onChange}

@@ -5,25 +5,11 @@ import { SelectionIndicator } from './SelectionIndicator';
 interface CheckboxRowProps extends RowContentProps {
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
-  isDisabled?: boolean;
-  accessibilityLabel?: string;
 }
 
-export function CheckboxRow({
-  accessibilityLabel,
-  isChecked,
-  isDisabled,
-  onChange,
-  ...contentProps
-}: CheckboxRowProps) {
+export function CheckboxRow({ isChecked, onChange, ...contentProps }: CheckboxRowProps) {
   return (
-    <RowFrame
-      role="checkbox"
-      isChecked={isChecked}
-      isDisabled={isDisabled}
-      accessibilityLabel={accessibilityLabel}
-      onPress={() => onChange(!isChecked)}
-    >
+    <RowFrame role="checkbox" isChecked={isChecked} onPress={() => onChange(!isChecked)}>
       <SelectionIndicator shape="checkbox" isChecked={isChecked} />
       <RowContent {...contentProps} />
     </RowFrame>

@@ -5,25 +5,11 @@ import { SelectionIndicator } from './SelectionIndicator';
 interface RadioRowProps extends RowContentProps {
   isSelected: boolean;
   onSelect: () => void;
-  isDisabled?: boolean;
-  accessibilityLabel?: string;
 }
 
-export function RadioRow({
-  accessibilityLabel,
-  isSelected,
-  isDisabled,
-  onSelect,
-  ...contentProps
-}: RadioRowProps) {
+export function RadioRow({ isSelected, onSelect, ...contentProps }: RadioRowProps) {
   return (
-    <RowFrame
-      role="radio"
-      isChecked={isSelected}
-      isDisabled={isDisabled}
-      accessibilityLabel={accessibilityLabel}
-      onPress={onSelect}
-    >
+    <RowFrame role="radio" isChecked={isSelected} onPress={onSelect}>
       <SelectionIndicator shape="radio" isChecked={isSelected} />
       <RowContent {...contentProps} />
     </RowFrame>

@@ -7,7 +7,7 @@ import { DISABLED_OPACITY } from '../touchTarget';
 interface RowFrameProps {
   children: ReactNode;
   onPress?: () => void;
-  role?: 'button' | 'checkbox' | 'link' | 'radio';
+  role?: 'button' | 'checkbox' | 'radio';
   isChecked?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;

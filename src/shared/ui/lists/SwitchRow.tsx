@@ -7,17 +7,10 @@ import { RowFrame } from './RowFrame';
 interface SwitchRowProps extends RowContentProps {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  isDisabled?: boolean;
   accessibilityLabel?: string;
 }
 
-export function SwitchRow({
-  accessibilityLabel,
-  isDisabled,
-  isOn,
-  onChange,
-  ...contentProps
-}: SwitchRowProps) {
+export function SwitchRow({ accessibilityLabel, isOn, onChange, ...contentProps }: SwitchRowProps) {
   const { colors } = useUnistyles().theme;
   return (
     <RowFrame>
@@ -27,7 +20,6 @@ export function SwitchRow({
         accessibilityLabel={accessibilityLabel ?? contentProps.title}
         value={isOn}
         onValueChange={onChange}
-        disabled={isDisabled}
         hitSlop={12}
         thumbColor={colors.paper}
         // On iOS, Switch defaults to `flex-start`.

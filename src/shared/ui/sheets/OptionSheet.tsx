@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 
+import { normalizeText } from '../../lib/normalizeText';
 import { SearchField } from '../fields/SearchField';
 import { ActionList } from '../lists/ActionList';
 import { RadioRow } from '../lists/RadioRow';
@@ -21,13 +22,12 @@ interface OptionSheetProps<Value> {
   onSelect: (value: Value) => void;
   onClose: () => void;
   isSearchable?: boolean;
-  footer?: ReactNode;
 }
 
 function filterOptions<Value>(options: readonly SelectOption<Value>[], query: string) {
-  const terms = query.toLowerCase().split(/\s+/);
+  const terms = normalizeText(query).split(' ');
   return options.filter(({ description = '', label }) => {
-    const searchText = `${label} ${description}`.toLowerCase();
+    const searchText = normalizeText(`${label} ${description}`);
     return terms.every((term) => searchText.includes(term));
   });
 }
