@@ -15,7 +15,8 @@ const { cloudFiles, CloudStorage } = vi.hoisted(() => {
     isCloudAvailable: vi.fn(async () => true),
     exists: async (path: string) => listPaths(path).length > 0,
     readdir: async (path: string) => listPaths(path).map((key) => key.slice(path.length + 1)),
-    unlink: async (path: string) => listPaths(path).forEach((key) => cloudFiles.delete(key)),
+    unlink: async (path: string) => void cloudFiles.delete(path),
+    rmdir: async (path: string) => listPaths(path).forEach((key) => cloudFiles.delete(key)),
     triggerSync: vi.fn(async () => undefined),
     uploadFile: vi.fn(async (path: string, localPath: string) => {
       cloudFiles.set(path, readFileSync(localPath));
@@ -55,6 +56,16 @@ test('a placeholder is listed, and a pull starts its download', async () => {
   expect((await syncStore.listContents()).snapshotIds).toEqual(['1-a']);
   expect(await syncStore.pullSnapshots(['1-a'])).toEqual([]);
   expect(CloudStorage.triggerSync).toHaveBeenCalledWith('/sync/snapshot-1-a.jsonl');
+});
+
+test('erasing the synced copy deletes files and placeholders', async () => {
+  cloudFiles.set('/sync/.snapshot-2-b.jsonl.icloud', new Uint8Array());
+  const syncStore = createStore();
+  await syncStore.pushSnapshot(SNAPSHOT);
+
+  await syncStore.deleteRemoteData();
+
+  expect([...cloudFiles.keys()]).toEqual([]);
 });
 
 test('a push while offline is unreachable, although iCloud would accept the local copy', async () => {

@@ -47,9 +47,17 @@ async function readFile(name: string): Promise<null | Uint8Array> {
   return null;
 }
 
-async function deletePath(path: string): Promise<void> {
-  if (await CloudStorage.exists(path)) {
-    await CloudStorage.unlink(path);
+async function deleteFile(name: string): Promise<void> {
+  for (const path of [getFilePath(name), getPlaceholderPath(name)]) {
+    if (await CloudStorage.exists(path)) {
+      await CloudStorage.unlink(path);
+    }
+  }
+}
+
+async function deleteAllFiles(): Promise<void> {
+  if (await CloudStorage.exists(DIRECTORY_PATH)) {
+    await CloudStorage.rmdir(DIRECTORY_PATH, { recursive: true });
   }
 }
 
@@ -67,10 +75,7 @@ export function createICloudDirectory(): CloudDirectory {
           mimeType: 'application/octet-stream',
         });
       }),
-    async deleteFile(name) {
-      await deletePath(getFilePath(name));
-      await deletePath(getPlaceholderPath(name));
-    },
-    deleteAllFiles: () => deletePath(DIRECTORY_PATH),
+    deleteFile,
+    deleteAllFiles,
   };
 }
