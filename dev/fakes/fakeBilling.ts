@@ -108,8 +108,8 @@ export function createFakeBilling({
       await simulateRequest();
       const trialDayCount = store.getState().isTrialUsed ? null : TRIAL_DAY_COUNT;
       return [
-        { kind: 'yearly', displayPrice: '$29.99', trialDayCount },
         { kind: 'monthly', displayPrice: '$3.99', trialDayCount: null },
+        { kind: 'yearly', displayPrice: '$29.99', trialDayCount },
         { kind: 'lifetime', displayPrice: '$69.99', trialDayCount: null },
       ];
     },

@@ -9,7 +9,7 @@ import { CERTIFICATE_DIRECTORY } from '@/entities/certificate/lib/contentAddress
 import { runBackgroundWork } from '@/runtime';
 import type { Services } from '@/shared/services/services';
 import { createFakeBilling } from '@dev/fakes/fakeBilling';
-import { createFakeSyncStore } from '@dev/fakes/fakeSyncStore';
+import { createFakeSyncStore, SYNC_DIRECTORY } from '@dev/fakes/fakeSyncStore';
 import { applyScenario } from '@dev/launch/applyScenario';
 import type { DevEnvironment } from '@dev/launch/devEnvironment';
 import { type Scenario, scenarioSchema } from '@dev/launch/launchOptions';
@@ -26,16 +26,16 @@ async function restartWithScenario(scenario: Scenario) {
   await reloadAppAsync();
 }
 
-async function deleteAllData({ database, fileStore }: Services) {
+async function deleteAllData({ database, fileStore, preferenceStore }: Services) {
   const tables = database.all<{ name: string }>(
     sql`SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite_%'`,
   );
   database.run(sql`PRAGMA foreign_keys = OFF`);
   tables.forEach(({ name }) => database.run(sql`DROP TABLE ${sql.identifier(name)}`));
   await fileStore.documents.deleteDirectory(CERTIFICATE_DIRECTORY);
-  await fileStore.documents.deleteDirectory('sync');
+  await fileStore.documents.deleteDirectory(SYNC_DIRECTORY);
   await fileStore.clearCache();
-  await AsyncStorage.clear();
+  await preferenceStore.clearItems();
 }
 
 /** Uses the device services, with the billing and sync fakes. */
