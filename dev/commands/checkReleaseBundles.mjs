@@ -8,7 +8,7 @@ import path from 'node:path';
 const FORBIDDEN_SOURCE_PATTERN =
   /^\/?dev\/|node_modules\/(sql\.js|@?tesseract[^/]*|pdfjs-dist|react-native-web)\//;
 
-const MAX_BUNDLE_BYTE_COUNT = 7 * 2 ** 20;
+const MAX_BUNDLE_BYTE_COUNT = 7_000_000;
 const ON_DEMAND_PACKAGE_NAMES = ['pdf-lib', 'fflate'];
 
 function listBundleFiles(platform) {

@@ -1,17 +1,13 @@
-import { Platform } from 'react-native';
-
+// The Android implementation. iOS bundles syncStore.ios.ts instead.
 import type { Services } from '@/shared/services/services';
 import type { SyncStore } from '@/shared/services/syncStore';
 
 import { createSyncStore } from './syncStoreAdapter';
-import { createICloudDirectory } from './syncStoreICloud';
 import { createPickedDirectory } from './syncStorePickedDirectory';
 
 export function createDeviceSyncStore({
   networkMonitor,
   preferenceStore,
 }: Pick<Services, 'networkMonitor' | 'preferenceStore'>): SyncStore {
-  const directory =
-    Platform.OS === 'ios' ? createICloudDirectory() : createPickedDirectory(preferenceStore);
-  return createSyncStore(directory, networkMonitor);
+  return createSyncStore(createPickedDirectory(preferenceStore), networkMonitor);
 }

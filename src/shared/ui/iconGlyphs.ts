@@ -54,3 +54,9 @@ export const ICON_GLYPHS = {
   warning: { sfSymbol: 'exclamationmark.triangle', ionicon: 'warning-outline' },
   zoom: { sfSymbol: 'arrow.up.left.and.arrow.down.right', ionicon: 'expand-outline' },
 } as const satisfies Record<string, IconGlyph>;
+
+export interface GlyphProps {
+  name: keyof typeof ICON_GLYPHS;
+  size: number;
+  color: string;
+}

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 
 import { useCredentialTotals } from '@/entities/progress/lib/useCredentialTotals';
+import { createFormResolver } from '@/shared/lib/createFormResolver';
 import { useToday } from '@/shared/runtime/useToday';
 
 import { createActivitySchema, type ValidatedActivity } from './activitySchema';
@@ -30,7 +30,7 @@ export function useActivityForm(
   });
   const { control, handleSubmit } = useForm<ActivityFormValues, unknown, ValidatedActivity>({
     defaultValues,
-    resolver: zodResolver(createActivitySchema(today, credentials)),
+    resolver: createFormResolver(createActivitySchema(today, credentials)),
   });
   const values = useWatch({
     control,

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type DefaultValues, FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { reportSaveError } from '@/features/paywall/lib/openPaywall';
+import { createFormResolver } from '@/shared/lib/createFormResolver';
 import { Button } from '@/shared/ui/Button';
 import { playSaveHaptic } from '@/shared/ui/playSaveHaptic';
 import { StackScreen } from '@/shared/ui/screens/StackScreen';
@@ -35,7 +35,10 @@ export function FormScreen<Values extends CycleFormValues, Output>({
   title,
 }: FormScreenProps<Values, Output>) {
   const [defaultValues] = useState(initialValues);
-  const form = useForm<Values, unknown, Output>({ defaultValues, resolver: zodResolver(schema) });
+  const form = useForm<Values, unknown, Output>({
+    defaultValues,
+    resolver: createFormResolver(schema),
+  });
   const { control, handleSubmit, trigger } = form;
   const { isSubmitted } = useFormState({ control });
   const valuesJson = useWatch({ control, compute: (values: Values) => JSON.stringify(values) });
