@@ -17,6 +17,9 @@ const DOUBTS = {
   misread: { score: 0.6, reason: 'Hard to read' },
 } satisfies Record<string, Evidence>;
 
+/** A title or a category that scores higher is labeled or printed as such. */
+const MAX_INFERRED_SCORE = 0.9;
+
 const RECORD_FIELD_NAMES = ['title', 'hours', 'completedOn'] as const;
 
 function mapFields(
@@ -46,17 +49,17 @@ const countRecordValues = (fields: StagedFields) =>
 const isCertificate = (fields: StagedFields) => countRecordValues(fields) >= 2;
 
 /** Whether `other` contradicts `fields`. Any heading of an appendix can be guessed to be a title. */
-const contradicts = (other: StagedFields, fields: StagedFields, name: FieldName) =>
+const hasConflict = (other: StagedFields, fields: StagedFields, name: FieldName) =>
   fields[name].value !== null &&
   other[name].value !== null &&
-  (name !== 'title' || isCertificate(other) || other.title.score > 0.9) &&
+  (name !== 'title' || isCertificate(other) || other.title.score > MAX_INFERRED_SCORE) &&
   !hasSameValue(fields, other, name);
 
 /** Whether two of the pages record different courses. */
 export function isBundle(pages: StagedFields[]): boolean {
   const [first, ...others] = pages.filter(isCertificate);
   return others.some((other) =>
-    RECORD_FIELD_NAMES.some((name) => contradicts(other, first!, name)),
+    RECORD_FIELD_NAMES.some((name) => hasConflict(other, first!, name)),
   );
 }
 
@@ -77,8 +80,8 @@ export function combinePages(pages: [StagedFields, ...StagedFields[]], pageCount
     const isContradicted = others.some((other) =>
       name === 'category'
         ? other.categorySplit.length > 0 ||
-          (other.category.score > 0.9 && contradicts(other, main, name))
-        : name !== 'provider' && contradicts(other, main, name),
+          (other.category.score > MAX_INFERRED_SCORE && hasConflict(other, main, name))
+        : name !== 'provider' && hasConflict(other, main, name),
     );
     return limitField(field, [
       ...includeIf(isContradicted, DOUBTS.otherPageDiffers),

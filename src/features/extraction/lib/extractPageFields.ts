@@ -56,10 +56,7 @@ export function extractPageFields(
     title: title ? createField(page, title) : createMissingField('No title found'),
     provider,
     hours: hours.field,
-    completedOn: limitField(
-      extractCompletedOn(page, page.dateMentions, context.today),
-      findDocumentDoubts(page),
-    ),
+    completedOn: limitField(extractCompletedOn(page, context.today), findDocumentDoubts(page)),
     category: extractCategory(page, title, hours.topics),
     categorySplit: hours.topics?.categorySplit ?? [],
   };

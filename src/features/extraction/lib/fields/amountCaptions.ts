@@ -11,6 +11,8 @@ export interface AmountCaption {
   rowTexts: string[];
 }
 
+export const NO_CAPTION: AmountCaption = { text: '', hasUnit: false, rowTexts: [] };
+
 const BARE_NUMBER = /^[\d.]+$/;
 const MAX_ROW_GAP = 4;
 
@@ -32,12 +34,19 @@ export function createCaptionFinder(page: Page, text: string) {
     const rowLines = findRowLines(page, line);
     const left = rowLines.findLast((other) => other.left < line.left);
     const header = findColumnHeader(line);
-    if (left && hasUnit(left) && !(header && findLineAbove(page, left)?.isLabel)) {
-      return { text: getText(left), hasUnit: true, rowTexts: [] };
+    // A cell under a header of its own is a value, whatever its words.
+    if (left && !(header && findLineAbove(page, left)?.isLabel)) {
+      if (hasUnit(left)) {
+        return { text: getText(left), hasUnit: true, rowTexts: [] };
+      }
+      if ((left.isLabel || left.text.endsWith(':')) && !hasCreditType(left)) {
+        return NO_CAPTION;
+      }
     }
-    const isOtherValue = left && (left.isLabel || left.text.endsWith(':'));
-    if (isOtherValue && !hasCreditType(left) && !hasUnit(left)) {
-      return { text: '', hasUnit: false, rowTexts: [] };
+    // A form has a blank before each credit type: "1.5  Ethics".
+    const [right] = rowLines;
+    if (!left && !header && right && BARE_NUMBER.test(line.text) && isCreditType(getText(right))) {
+      return { text: getText(right), hasUnit: false, rowTexts: [] };
     }
     const unitLine = findCaption(page, line, hasUnit) ?? header;
     const captionLine = unitLine ?? findCaption(page, line, hasCreditType);

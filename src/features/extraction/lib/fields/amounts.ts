@@ -13,7 +13,7 @@ import { NUMBER, parseNumber } from '../vocabulary/numbers';
 import { compileTerms, joinTerms } from '../vocabulary/terms';
 import { isCreditType } from '../vocabulary/topics';
 import { isUnitLabel, UNIT_WORD } from '../vocabulary/units';
-import { type AmountCaption, createCaptionFinder } from './amountCaptions';
+import { type AmountCaption, createCaptionFinder, NO_CAPTION } from './amountCaptions';
 
 /** A number that measures credit or time, with the wording around it. */
 export interface Amount extends Span {
@@ -66,7 +66,6 @@ const LABEL_BOUNDARY = /[,;]|\)(?= \w)/;
 const OTHER_UNIT = /^(?:-?[A-Za-z]| (?:years?|months?|weeks?|days?)\b)/i;
 const LABEL_PUNCTUATION = /[:(–—-]$/;
 const MAX_CELL_LENGTH = 60;
-const NO_CAPTION: AmountCaption = { text: '', hasUnit: false, rowTexts: [] };
 
 const getLead = (page: Page, offset: number, text: string) =>
   getTextBefore(page, offset, text).split(NUMBER_OR_MASK).at(-1)!;

@@ -6,6 +6,12 @@ const extractCategory = (title: string, text: string) =>
   extractFromRows(['# Certificate', `Course: ${title}`, ...text.split('\n')]).category;
 
 describe('category', () => {
+  it('needs review when the title names a topic that has no hours', () => {
+    expect(extractCategory('Ethics at Trial', 'Total hours: 2\nEthics hours: 0').reason).toBe(
+      'The title and the credit type differ',
+    );
+  });
+
   it('is general at 0.9 on a page without a topic', () => {
     expect(extractCategory('Wound Care', 'Hours: 2')).toMatchObject({
       value: 'general',
@@ -28,6 +34,8 @@ describe('category', () => {
     ['Annual Update', 'Category A\n+Synergy CERP', 'cerp-a'],
     ['Annual Update', '1.5 ARRT Category A credits', 'general'],
     ['Annual Update', 'Total hours: 2\nEthics hours: 0', 'general'],
+    ['Annual Update', '2 total credits. Of these, 0 qualify as hours of ethics.', 'general'],
+    ['Annual Update', '2 contact hours (Law)', 'laws-rules'],
     ['Annual Update', 'Credit type: ☒ General ☐ Ethics', 'general'],
     ['Annual Update', 'NCCP component: Local/State', 'ems-local'],
     ['Annual Update', 'Talent Triangle: Ways of Working', 'pmi-ways-of-working'],

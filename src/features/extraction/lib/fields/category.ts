@@ -121,6 +121,8 @@ export function extractCategory(
   if (creditTopics?.isSplit) {
     return createGeneralField(EVIDENCE.split);
   }
+  const hasZeroHours = (category: CategoryId) =>
+    category !== GENERAL_CATEGORY && (creditTopics?.zeroCategories.includes(category) ?? false);
   const labeledSpans = page.labeledValues.filter(
     (value) => CATEGORY_LABEL.test(value.label) && !(title && hasOverlap(value, title)),
   );
@@ -128,15 +130,13 @@ export function extractCategory(
     ...(creditTopics
       ? createCandidates(creditTopics.categories, creditTopics.span, EVIDENCE.printed)
       : []),
-    ...proposePrintedCategories(page, labeledSpans),
+    ...proposePrintedCategories(page, labeledSpans).filter(({ value }) => !hasZeroHours(value)),
   ];
   const titleCandidates = title ? proposeTitleCategories(title) : [];
   const best = chooseCandidate([...printedCandidates, ...titleCandidates], EVIDENCE.severalTopics);
   const hasOtherTopic =
     (best?.value ?? GENERAL_CATEGORY) === GENERAL_CATEGORY &&
-    findUnquantifiedTopics(page, title).some(
-      (topic) => !creditTopics?.zeroCategories.includes(topic),
-    );
+    findUnquantifiedTopics(page, title).some((topic) => !hasZeroHours(topic));
   const doubts = includeIf(hasOtherTopic, EVIDENCE.possibleTopic);
   if (!best) {
     return limitField(createGeneralField(title ? EVIDENCE.noTopic : EVIDENCE.noTitle), doubts);
@@ -148,7 +148,7 @@ export function extractCategory(
   const evidence = [
     ...best.evidence,
     ...doubts,
-    ...includeIf(isContradicted, EVIDENCE.printedOtherwise),
+    ...includeIf(isContradicted || hasZeroHours(best.value), EVIDENCE.printedOtherwise),
   ];
   return createField(page, { ...best, evidence });
 }

@@ -43,6 +43,8 @@ describe('a completion date that passes', () => {
     'Spring Forum 2026\nDate completed\tMarch 4',
     'March 4, 2026\nProvider approval period: 05/12/2024 – 05/12/2027',
     'Exam submitted: 03/04/26\nActivity expires: 01/15/27',
+    '# Myofascial Release\nMarch 4, 2026',
+    'CTLE Date(s): March 4, 2026\nDate: March 9, 2026',
     'Aired and attended March 4, 2026',
     'March 4, 2026\nCourse created on May 4, 2024',
     'March 4, 2026\nLicense date: May 4, 2015',

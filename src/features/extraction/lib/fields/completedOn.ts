@@ -14,6 +14,7 @@ import {
 import { ACTIVITY_NOUN } from '../vocabulary/labels';
 import { MONTH } from '../vocabulary/months';
 import { compileTerms } from '../vocabulary/terms';
+import type { AnalyzedPage } from './analyzePage';
 import type { DateMention } from './dateMentions';
 import { type DateOrder, getDateOrder } from './dateOrder';
 import { type DateRole, getDateRole } from './dateRoles';
@@ -62,7 +63,8 @@ interface DateCandidate extends Candidate<CalendarDate> {
   role: DateRole;
 }
 
-function proposeDates(page: Page, mentions: DateMention[], today: CalendarDate): DateCandidate[] {
+function proposeDates(page: AnalyzedPage, today: CalendarDate): DateCandidate[] {
+  const mentions = page.dateMentions;
   const order = getDateOrder(page.text, mentions);
   return mentions.flatMap((mention, index) => {
     const labelRole = getDateRole(page, mention, mentions[index - 1]?.end ?? 0);
@@ -97,11 +99,10 @@ function findDateLabel(page: Page): Span | undefined {
 }
 
 export function extractCompletedOn(
-  page: Page,
-  mentions: DateMention[],
+  page: AnalyzedPage,
   today: CalendarDate,
 ): StagedField<CalendarDate> {
-  const candidates = proposeDates(page, mentions, today);
+  const candidates = proposeDates(page, today);
   const best = chooseDate(candidates);
   if (!best) {
     const label = findDateLabel(page);

@@ -6,7 +6,8 @@ import type { AnalyzedPage } from './analyzePage';
 const PLURAL_INTRODUCTION = compileTerms`
   (?:following|these) (?:\S+ ){0,3}(?:courses|units|sessions|activities|programs|classes|workshops|webinars|modules)`;
 const MIN_ROW_COUNT = 3;
-const COLUMN_TOLERANCE = 0.02;
+/** A fraction of the page height. */
+const COLUMN_WIDTH = 0.08;
 
 /** Whether dates that stand alone are stacked in a column, as in a transcript. */
 function hasDateColumn(page: AnalyzedPage): boolean {
@@ -17,8 +18,8 @@ function hasDateColumn(page: AnalyzedPage): boolean {
       ({ start, position }) => start === line.start && position === 'right',
     );
     if (line.start === mention.start && !hasLabel) {
-      const column = Math.round(line.left / COLUMN_TOLERANCE / 4);
-      rowCounts.set(column, (rowCounts.get(column) ?? 0) + 1);
+      const columnIndex = Math.round(line.left / COLUMN_WIDTH);
+      rowCounts.set(columnIndex, (rowCounts.get(columnIndex) ?? 0) + 1);
     }
   }
   return [...rowCounts.values()].some((rowCount) => rowCount >= MIN_ROW_COUNT);

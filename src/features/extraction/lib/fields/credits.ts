@@ -20,7 +20,11 @@ export const isLimit = ({ role }: Credit) => role === 'maximum' || role === 'des
 export function convertToCredits(pageText: string, mentions: CreditMention[]): Credit[] {
   const hourMentions = mentions.filter(({ unit }) => unit === 'hour');
   const printedHundredths = new Set(hourMentions.map(({ quantity }) => toHundredths(quantity)));
-  const hoursPerCeu = mentions.some(({ unit }) => unit === 'ceu') && getHoursPerCeu(pageText);
+  const ceuQuantities = mentions
+    .filter(({ unit }) => unit === 'ceu')
+    .map(({ quantity }) => quantity);
+  const hoursPerCeu =
+    ceuQuantities.length > 0 ? getHoursPerCeu(pageText, Math.max(...ceuQuantities)) : undefined;
 
   function convertMention(mention: CreditMention): Credit {
     const { quantity, unit } = mention;

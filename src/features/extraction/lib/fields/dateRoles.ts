@@ -1,5 +1,12 @@
 import { findCaption, findLineAbove } from '../layout/neighbors';
-import { getLineAt, getTextAfter, getTextBefore, type Line, type Page } from '../layout/page';
+import {
+  getLineAt,
+  getTextAfter,
+  getTextBefore,
+  hasSameFontSize,
+  type Line,
+  type Page,
+} from '../layout/page';
 import { ACTIVITY_NOUN } from '../vocabulary/labels';
 import { compileTerms } from '../vocabulary/terms';
 import type { DateMention } from './dateMentions';
@@ -50,7 +57,7 @@ const ROLE_CUES: [DateRole, RegExp][] = [
     'event',
     compileTerms`
       complet(?:ed|ing|ion), attend(?:ed|ing|ance), participat(?:ed|ing|ion), held, conducted, viewed, watched, taken, (?:exam|test|quiz) (?:submitted|date),
-      earned, achieved, hosted, occurred, presented, offered, given, delivered, took place, ${ACTIVITY_NOUN}(?:\(s\))? dates?,
+      earned, achieved, hosted, occurred, presented, offered, given, delivered, took place, (?:${ACTIVITY_NOUN}|c[lmnp]?e|ctle)(?:\(s\))? dates?,
       dates?(?:\(s\))? of (?:the )?${ACTIVITY_NOUN}`,
   ],
   // "on" after any other verb, as in "created on", dates something else.
@@ -72,8 +79,12 @@ const TIME_OF_DAY = /^,? (?:at )?\d{1,2}:\d\d/;
 
 const findRole = (label: string) => ROLE_CUES.find(([, pattern]) => pattern.test(label))?.[0];
 
-const isDateCaption = (line: Line) =>
-  line.text.length < 45 && !/\d{2}/.test(line.text) && findRole(line.text) !== undefined;
+/** Text larger than the date is a title, whose words can be cues too: "Myofascial Release". */
+const isDateCaption = (line: Line, dateLine: Line) =>
+  line.text.length < 45 &&
+  (line.isLabel || line.fontSize < dateLine.fontSize || hasSameFontSize(line, dateLine)) &&
+  !/\d{2}/.test(line.text) &&
+  findRole(line.text) !== undefined;
 
 /** Returns the last words before the date, or the caption of a date that starts its line. */
 function getDateLabel(page: Page, mention: DateMention, previousEnd: number): string {
@@ -94,7 +105,8 @@ function getDateLabel(page: Page, mention: DateMention, previousEnd: number): st
   const captionAfter = CAPTION_IN_PARENTHESES.exec(getTextAfter(page, mention.end))?.[1];
   const above = findLineAbove(page, line);
   const leadIn = above && LEAD_IN_END.test(above.text) ? above.text.slice(-40) : '';
-  return captionAfter ?? findCaption(page, line, isDateCaption)?.text ?? leadIn;
+  const caption = findCaption(page, line, (other) => isDateCaption(other, line));
+  return captionAfter ?? caption?.text ?? leadIn;
 }
 
 /** A browser, a fax machine or a mail app prints the day of printing or sending there. */

@@ -37,7 +37,10 @@ const NO_CREDIT_STATEMENT = compileTerms`
   (?:does|do|did) not (?:\w+ ){0,2}?(?:confer|carry|award|grant|provide|offer|qualify for|constitute) (?:any )?${CREDIT},
   not (?:been )?(?:accredited|approved|eligible|valid|designated) for, carries no, unaccredited, credit (?:is )?pending`;
 const CLAIM_PROMPT = compileTerms`
-  claim only, only claim, commensurate, (?:credits?|hours) (?:claimed|attended|earned)(?=:), i (?:claim|am claiming)`;
+  claim(?:ed|ing)?(?! code), commensurate, (?:credits?|hours) (?:\w+ ){0,2}(?:attended|earned|received)(?=:),
+  actual(?:ly)? (?:\w+ ){0,2}(?:attended|earned|spent|participation|attendance), (?<!no )partial (?:credit|attendance)(?! (?:is|will) not)`;
+/** An event that offers more lasts several days, and few attend all of its sessions. */
+const MAX_ONE_DAY_HOURS = 8;
 const SELF_DECLARATION = compileTerms`[i1] (?:\w+ ){0,4}?(?:claim|claiming|attended|earned), (?:credits?|hours)\W{0,4}claimed`;
 /** What OCR makes of 1.5 or 2.0 when it misses the point. */
 const POSSIBLE_DECIMAL = /^\d{1,2}[05]$/;
@@ -73,6 +76,9 @@ function findDoubts(page: Page, total: Credit, credits: Credit[]): Evidence[] {
     ) && sumByCategory(credits).length === 0;
   // A self-declared figure on paper is handwritten, which OCR misreads with high confidence.
   const isHandwritten = isOcr && !isRepeated && SELF_DECLARATION.test(page.text);
+  const mayBeCeiling =
+    (total.role === 'offered' && total.hours > MAX_ONE_DAY_HOURS) ||
+    (!isAward(total) && CLAIM_PROMPT.test(page.text));
   const mayLackPoint =
     isOcr &&
     !isRepeated &&
@@ -84,10 +90,7 @@ function findDoubts(page: Page, total: Credit, credits: Credit[]): Evidence[] {
     ...includeIf(total.unit === 'ceu', DOUBTS.assumedCeu),
     ...includeIf(hasUnexplainedPart, COMPETING_TOTALS),
     ...includeIf(NO_CREDIT_STATEMENT.test(page.text), DOUBTS.noCredit),
-    ...includeIf(
-      isHandwritten || (!isAward(total) && CLAIM_PROMPT.test(page.text)),
-      DOUBTS.unclaimed,
-    ),
+    ...includeIf(isHandwritten || mayBeCeiling, DOUBTS.unclaimed),
     ...includeIf(mayLackPoint, DOUBTS.decimalPoint),
   ];
 }

@@ -42,6 +42,7 @@ describe('a provider that passes', () => {
       '# Birch Medical Communications',
       'The Alder Vale Institute designates this activity for credit.',
     ],
+    ['', 'Social workers: Alder Vale Institute is an approved provider.'],
     ['# Alder Vale Institute', 'Presented by: Dana Whit, RN'],
     ['# Alder Vale Institute', 'Provider name: Jordan Reyes, Paramedic'],
     ['# Alder Vale Institute', 'Provider number: 4471'],
@@ -85,6 +86,7 @@ describe('a provider that passes', () => {
 
   it.each([
     ['', 'This webinar was hosted by TeachHarbor.', 'TeachHarbor'],
+    ['', 'Alder Seminars, Inc. is an approved provider.', 'Alder Seminars, Inc'],
     ['Region 21 Education Service Center', '', 'Region 21 Education Service Center'],
   ])('reads the header %j and the footer %j as %j', (header, footer, value) => {
     expect(extractProvider(header, footer)).toEqual({ value, reason: null });

@@ -6,7 +6,7 @@ import { WELL_KNOWN_PROVIDERS } from '../vocabulary/organizations';
 import type { AnalyzedPage } from './analyzePage';
 import { getNameKey, isSimilarName } from './names';
 import { getMentionEvidence, PROVIDER_EVIDENCE } from './providerEvidence';
-import type { ProviderMention } from './providerMention';
+import type { ProviderMention } from './providerName';
 
 const SEVERAL_ORGANIZATIONS = { score: 0.7, reason: 'Names several organizations' };
 

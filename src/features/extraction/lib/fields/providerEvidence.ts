@@ -11,7 +11,7 @@ import {
 import { hasPersonMarker, hasPersonNameShape, isSignatory, JOB_TITLE } from '../vocabulary/people';
 import { compileTerms } from '../vocabulary/terms';
 import type { AnalyzedPage } from './analyzePage';
-import type { ProviderMention } from './providerMention';
+import type { ProviderMention } from './providerName';
 
 const UNCONFIRMED = 'This may not be the provider';
 

@@ -12,12 +12,7 @@ import { hasPersonMarker, isSignatory, JOB_TITLE } from '../vocabulary/people';
 import { compileTerms, joinTerms, takeUntil } from '../vocabulary/terms';
 import type { AnalyzedPage } from './analyzePage';
 import { readLeadingName } from './names';
-import {
-  createMention,
-  type ProviderMention,
-  type ProviderRole,
-  trimName,
-} from './providerMention';
+import { createMention, type ProviderMention, type ProviderRole, trimName } from './providerName';
 import { findStandaloneMentions } from './standaloneMentions';
 
 const compileGlobal = (source: string) => new RegExp(source, 'gi');
@@ -41,13 +36,15 @@ const AGENT_PHRASE = compileGlobal(
 const PREPOSITION = /\b(?:joined|[a-z]+ (?:of|from|with|through|at)) (?:the )?(?=[A-Z])/g;
 const SIGNATORY_TITLE = compileGlobal(`${JOB_TITLE.source}, `);
 /** Ends a name, as in "Alder Institute in Tulsa". */
-const PLACE_OR_DATE = / (?:on|in) (?=\S+$)| at (?!\S+$)/;
+const LOCATION_OR_DATE = / (?:on|in) (?=\S+$)| at (?!\S+$)/;
 const COPYRIGHT = compileGlobal(String.raw`(?:©|\bcopyright)(?: ©)?(?: \d{4})? `);
 
-const SENTENCE_OPENING = /^(?:(?:In support|As an?|Accreditation)[^,:]{0,60}[,:] )?(?:The |THE )?/;
-/** What can stand between a subject and its verb: an apposition or a parenthesis. */
-const APPOSITION =
-  /^(?:,? ?\([^()]*\))?(?:,[^]*,| ?#\S+,?|,)? ?$/; /** Wording that introduces a commercial supporter. */
+/** What can precede a subject: an opening phrase or a label, such as "Social workers:". */
+const SENTENCE_OPENING =
+  /^(?:(?:In support|As an?|Accreditation)[^,:]{0,60}[,:] |[^,:]{1,30}: )?(?:The |THE )?/;
+/** What can stand between a subject and its verb: the period of "Inc.", an apposition or a parenthesis. */
+const APPOSITION = /^\.?(?:,? ?\([^()]*\))?(?:,[^]*,| ?#\S+,?|,)? ?$/;
+/** Wording that introduces a commercial supporter. */
 const SUPPORTER_CONTEXT = compileTerms`
   lunch, breakfast, refreshments, meals?, reception, grants?, commercial support, exhibit[a-z]*, venue`;
 
@@ -83,7 +80,7 @@ function findObjectMentions(page: Page, phrase: RegExp, role: ProviderRole) {
   return [...page.text.matchAll(phrase)].flatMap((match) => {
     const { start, end } = getMatchSpan(match);
     const textAfter = getTextAfter(page, end);
-    const name = takeUntil(readLeadingName(textAfter), PLACE_OR_DATE);
+    const name = takeUntil(readLeadingName(textAfter), LOCATION_OR_DATE);
     const isSupporter = SUPPORTER_CONTEXT.test(getTextBefore(page, start).slice(-30));
     return isSupporter || hasPersonMarker(textAfter) ? [] : createMention(end, name, role);
   });

@@ -7,7 +7,7 @@ import { isCityAndState } from '../vocabulary/regions';
 import { compileTerms, hasOnlyWords } from '../vocabulary/terms';
 import type { AnalyzedPage } from './analyzePage';
 import { readLeadingName } from './names';
-import { createMention, type ProviderMention, trimName } from './providerMention';
+import { createMention, type ProviderMention, trimName } from './providerName';
 
 const DEPARTMENT = /^(?:office|department|division|center) (?:of|for) /i;
 const OTHER_ROLE_LABEL = compileTerms`

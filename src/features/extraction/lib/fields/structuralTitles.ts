@@ -19,7 +19,7 @@ const OPEN_CLAUSE = /^[a-z]+(?: [a-z-]+){1,14}:?$/;
 const LEARNING_WORD = compileTerms`
   ${ACTIVITY_NOUN}, objectives, criteria, competenc[ey], proficiency, master(?:ed|ing|y), stud(?:y|ied|ies),
   learn(?:ed|ing), trained, instruct(?:ed|ion), attendee, participant, exam(?:ination)?, test`;
-/** Ends a clause whose object is a person or a place. */
+/** Ends a clause whose object is a person or a location. */
 const OTHER_OBJECT_CUE = compileTerms`
   (?:by|with|at|from|as)(?: the)?:?$, (?:direction|instruction|supervision|guidance) of`;
 const QUOTATION = /[“"][A-Z\d][^“”"]{5,220}[”"]/g;

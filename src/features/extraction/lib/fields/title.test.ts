@@ -87,6 +87,22 @@ it('reads a quotation in the sentence about the holder, after any verb', () => {
   });
 });
 
+it('reads a title on the second line of a sentence that starts with the provider', () => {
+  const rows = [
+    'Alder Medical College certifies that Jordan Reyes has participated in the live activity titled',
+    '+Wound Care in the Home on May 4, 2026 and is awarded 1 credit.',
+  ];
+  expect(summarizeField(extractFromRows(rows).title)).toEqual({
+    value: 'Wound Care in the Home',
+    reason: null,
+  });
+});
+
+it('takes the second line of a heading for no label', () => {
+  const rows = ['### CERTIFICATE', 'OF COMPLETION', '## Jordan Reyes', '# Wound Care Basics'];
+  expect(extractFromRows([...rows, ...FOOTER]).title.value).toBe('Wound Care Basics');
+});
+
 describe('a title that needs review', () => {
   it.each([
     '## Proof of Study',

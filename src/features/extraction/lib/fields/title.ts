@@ -5,7 +5,7 @@ import { proposeDisplayTitle } from './displayTitle';
 import { proposeIntroducedTitles } from './introducedTitles';
 import { proposeLabeledTitles } from './labeledTitles';
 import { getNameKey } from './names';
-import type { ProviderMention } from './providerMention';
+import type { ProviderMention } from './providerName';
 import { proposeStructuralTitles } from './structuralTitles';
 import { TITLE_EVIDENCE } from './titleCandidate';
 import { checkContinuation } from './titleContinuation';

@@ -22,6 +22,7 @@ export const COMPETING_TOTALS: Evidence = {
 };
 const DOUBTS = {
   differentDuration: { score: 0.7, reason: 'Credit and course length differ' },
+  noTotal: { score: 0.7, reason: 'Lists one credit type and no total' },
   summedParts: { score: 0.7, reason: 'Added up from several lines' },
 } satisfies Record<string, Evidence>;
 
@@ -118,5 +119,6 @@ export function findTotal(credits: Credit[], topicCredits: Credit[]): Total | un
   if (new Set(addends.map(getTopic)).size > 1) {
     return sumCredits(addends);
   }
-  return chooseTotal(wholes.filter((credit) => credit.form !== 'share' || credit.isTotal));
+  const total = chooseTotal(wholes.filter((credit) => credit.form !== 'share' || credit.isTotal));
+  return total ?? (addends[0] && { ...addends[0], evidence: [DOUBTS.noTotal] });
 }

@@ -88,7 +88,7 @@ function isWrappedLine(lines: Line[], previous: Line, line: Line, bodyFontSize: 
   ) {
     return false;
   }
-  if (isLetterhead(previous, line)) {
+  if (!isProse && isLetterhead(previous, line)) {
     return false;
   }
   if (isDisplayText && getLabelPrefixLength(line.text) === 0 && !/^[\d.]+$/.test(previous.text)) {

@@ -1,4 +1,5 @@
-import { MONTH_NAMES } from '../vocabulary/months';
+import { MONTH_NAMES } from '@/shared/lib/formatDate';
+
 import { splitJoinedWords } from './splitJoinedWords';
 
 const LIGATURE = /[\uFB00-\uFB06]/g;

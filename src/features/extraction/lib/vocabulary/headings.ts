@@ -1,12 +1,15 @@
 import { compileTerms, createWordSet, hasOnlyWords, MINOR_WORDS, splitWords } from './terms';
 
 export const HEADING_WORDS = createWordSet(`
-  accomplishment complete receipt awarded certifies completed diploma original duplicate verified accredited achievement acknowledgment activity ama and approved attendance attendee attestation award
-  card category ce certificate certification certified ceu claim cle cme cne completion confirmation congratulations
-  contact continuing copy course cpd cpe credit credits dental development documentation education educational ems
-  excellence for form hour hours in interprofessional learner learning legal letter mandatory mcle medical minimum multi
-  ncpd nursing of official online participant participation pd pdh pdu pharmacy physician pra professional program proof
-  recognition record report seminar state statement successful the training transcript uniform verification webinar workshop
+  accomplishment accredited achievement acknowledgment activity ama and approved attendance attendee
+  attestation award awarded card category ce certificate certification certified certifies ceu claim
+  cle cme cne complete completed completion confirmation congratulations contact continuing copy
+  course cpd cpe credit credits dental development diploma documentation duplicate education
+  educational ems excellence for form hour hours in interprofessional learner learning legal letter
+  mandatory mcle medical minimum multi ncpd nursing of official online original participant
+  participation pd pdh pdu pharmacy physician pra professional program proof receipt recognition
+  record report seminar state statement successful the training transcript uniform verification
+  verified webinar workshop
 `);
 
 const HEADING_PHRASE = compileTerms`

@@ -50,19 +50,20 @@ export const CATEGORY_LABEL = compileExactTerms`
   (?:state )?(?:requirement|mandate)(?: met| satisfied)?`;
 
 export const LABEL_WORDS = createWordSet(`
-  a accreditation accredited activity address amount and approval approved area at attendance
-  attended attendee authorized available award awarded bar birth by card category ce ceh ceu ceus
-  center certificate certification city claimed class cle clock cme cne code completed completion
-  component contact continuing course cpd cpe cpeu cpeus credit credits date dates delivery
-  description director due duration earned education employer end ethics event expiration expires
-  expiry facilitator faculty field format general grade granted held hour hours hrs id instruction
-  instructional instructor instructors issue issued jurisdiction learner length level licence
-  license licensee location maximum mcle method minutes name no number of on organization
-  participant participation pd pdh pdhs pdu pdus period pharmacology points presented presenter
-  printed profession program provided provider record reference registration release released renew
-  renewal result s score session signature signed speaker speakers sponsor start state status
-  student study subject through time title topic total trainer training type unit units until valid
-  value venue verification version when where uan universal item department manager assigned role specialty credential
+  a accreditation accredited activity address amount and approval approved area assigned at
+  attendance attended attendee authorized available award awarded bar birth by card category ce ceh
+  center certificate certification ceu ceus city claimed class cle clock cme cne code completed
+  completion component contact continuing course cpd cpe cpeu cpeus credential credit credits date
+  dates delivery department description director due duration earned education employer end ethics
+  event expiration expires expiry facilitator faculty field format general grade granted held hour
+  hours hrs id instruction instructional instructor instructors issue issued item jurisdiction
+  learner length level licence license licensee location manager maximum mcle method minutes name no
+  number of on organization participant participation pd pdh pdhs pdu pdus period pharmacology
+  points presented presenter printed profession program provided provider record reference
+  registration release released renew renewal result role s score session signature signed speaker
+  speakers specialty sponsor start state status student study subject through time title topic total
+  trainer training type uan unit units universal until valid value venue verification version when
+  where
 `);
 
 const MAX_LABEL_LENGTH = 48;
@@ -84,7 +85,8 @@ export const trimLabel = (text: string) => text.replace(LABEL_DECORATION, '').tr
 
 const LABEL_ENDING =
   /^(?:[a-z]+ ){0,3}(?:address|by|code|date|from|id|name|no|number|on|score|to)$/i;
-const DOCUMENT_HEADING = /^(?:certificate|record|verification) of |\bcertificate$/i;
+/** Also the second line of "Certificate / of Completion". */
+const DOCUMENT_HEADING = /^(?:(?:certificate|record|verification) )?of |\bcertificate$/i;
 const FIELD_LABELS = [TITLE_LABEL, PROVIDER_LABEL, HOLDER_LABEL, CATEGORY_LABEL];
 
 /** Whether `text` is a caption without a value, such as "Date completed". */

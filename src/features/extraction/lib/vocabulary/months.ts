@@ -1,21 +1,8 @@
-export const MONTH_NAMES = [
-  'january',
-  'february',
-  'march',
-  'april',
-  'may',
-  'june',
-  'july',
-  'august',
-  'september',
-  'october',
-  'november',
-  'december',
-];
+import { MONTH_NAMES } from '@/shared/lib/formatDate';
 
-/** Matches a month's name or its abbreviation. */
-export const MONTH = `(?:${MONTH_NAMES.join('|')}|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)`;
+/** Matches a month's name or its abbreviation, in a case-insensitive pattern. */
+export const MONTH = `(?:${MONTH_NAMES.join('|').toLowerCase()}|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)`;
 
 /** Returns the 1-based month of a text that matches `MONTH`. */
 export const parseMonth = (text: string) =>
-  MONTH_NAMES.findIndex((name) => name.startsWith(text.toLowerCase())) + 1;
+  MONTH_NAMES.findIndex((name) => name.toLowerCase().startsWith(text.toLowerCase())) + 1;

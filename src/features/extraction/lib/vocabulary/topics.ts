@@ -24,7 +24,7 @@ const TOPICS: Topic[] = [
       laws?,? (?:and |& )?(?:rules|regulations), rules (?:and|&) (?:laws|regulations), jurisprudence,
       (?:pharmacy|nursing) laws?, practice act, statutes (?:and|&) rules`,
     hint: compileTerms`board rules, (?:state|federal|and) regulations, scope of practice, legal (?:issues|aspects) (?:in|of|for) (?:nurs|pharm)[a-z]+`,
-    printed: compileTerms`^(?:\W|\d)*(?:state |federal )?laws?\W*$`,
+    printed: /^[\W\d]*(?:state |federal )?laws?\W*$/i,
   },
   {
     category: 'pharmacology',

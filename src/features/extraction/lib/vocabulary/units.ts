@@ -21,24 +21,30 @@ const UNIT_CUES: [Unit, RegExp][] = [
 export const getUnit = (wording: string): Unit =>
   UNIT_CUES.find(([, pattern]) => pattern.test(wording))?.[0] ?? 'hour';
 
-/** Accreditors whose CEU is ten hours, and the sentence that defines it so. */
-const TEN_HOUR_CEU_CUE = compileTerms`
+const TEN_HOUR_CEU_ACCREDITOR = compileTerms`
   iacet, acpe, asha, aota, international (?:accreditors|association) for continuing education,
-  council for pharmacy education, speech-language-hearing association, occupational therapy association,
-  ceu\)? (?:=|equals|is(?: equal to| equivalent to| defined as)?|represents) (?:10|ten),
-  0?\.1 ceus? (?:=|equals|is(?: equal to| equivalent to)?|per|for each) (?:1|one|hour|contact),
+  council for pharmacy education, speech-language-hearing association, occupational therapy association`;
+
+const TEN_HOUR_CEU_CUE = compileTerms`
+  (?:iacet|acpe|asha|aota) ceus?, ceu\)? (?:=|equals|is(?: equal to| equivalent to| defined as)?|represents) (?:10|ten),
+  0\.1 ceus? (?:=|equals|is(?: equal to| equivalent to)?|per|for each) (?:1|one|hour|contact),
   (?:10|ten) (?:\w+ )?hours (?:=|equals?) (?:1|one)(?:\.0)? ceu`;
 
 const ONE_HOUR_CEU_CUE = compileTerms`
   (?<!\.)(?:1|one)(?:\.0)? ceu (?:=|equals|is(?: equal to| equivalent to)?) (?:1|one)(?:\.0)? (?:\w+ )?hour,
   (?:1|one) (?:\w+ )?hour (?:=|equals) (?:1|one) ceu`;
 
-/** Returns undefined when the page gives no cue to the size of a CEU. */
-export function getHoursPerCeu(pageText: string): number | undefined {
+/**
+ * Returns undefined when the page gives no cue to the size of a CEU. A provider that names an
+ * accreditor can still call each hour a CEU, so the name decides only a `quantity` below 1.
+ */
+export function getHoursPerCeu(pageText: string, quantity: number): number | undefined {
   if (ONE_HOUR_CEU_CUE.test(pageText)) {
     return 1;
   }
-  return TEN_HOUR_CEU_CUE.test(pageText) ? 10 : undefined;
+  const isTenHours =
+    TEN_HOUR_CEU_CUE.test(pageText) || (quantity < 1 && TEN_HOUR_CEU_ACCREDITOR.test(pageText));
+  return isTenHours ? 10 : undefined;
 }
 
 const UNIT_LABEL = compileTerms`${UNIT_WORD}, duration, length`;
