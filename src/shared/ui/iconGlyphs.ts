@@ -48,7 +48,7 @@ export const ICON_GLYPHS = {
   shield: { sfSymbol: 'checkmark.shield', ionicon: 'shield-checkmark-outline' },
   star: { sfSymbol: 'star', ionicon: 'star-outline' },
   sync: { sfSymbol: 'arrow.triangle.2.circlepath', ionicon: 'sync' },
-  table: { sfSymbol: 'tablecells', ionicon: 'grid-outline' },
+  table: { sfSymbol: 'tablecells', ionicon: 'list-outline' },
   trash: { sfSymbol: 'trash', ionicon: 'trash-outline' },
   undo: { sfSymbol: 'arrow.uturn.backward', ionicon: 'arrow-undo-outline' },
   warning: { sfSymbol: 'exclamationmark.triangle', ionicon: 'warning-outline' },

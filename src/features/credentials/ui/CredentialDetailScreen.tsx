@@ -2,11 +2,11 @@ import { router, useIsFocused } from 'expo-router';
 
 import { getProgress } from '@/entities/progress/lib/progress';
 import { useToday } from '@/shared/runtime/useToday';
-import { NotFoundScreen } from '@/shared/ui/screens/NotFoundScreen';
 import { StackScreen } from '@/shared/ui/screens/StackScreen';
 import { TextButton } from '@/shared/ui/TextButton';
 
 import { useRouteCredential } from '../lib/useRouteCredential';
+import { CredentialNotFoundScreen } from './CredentialNotFoundScreen';
 import { CycleSelector } from './detail/CycleSelector';
 import { DetailList } from './detail/DetailList';
 
@@ -16,7 +16,7 @@ export function CredentialDetailScreen() {
   const isFocused = useIsFocused();
   if (!totals) {
     // After Delete, the screen stays mounted for its exit transition.
-    return isFocused ? <NotFoundScreen /> : null;
+    return isFocused ? <CredentialNotFoundScreen /> : null;
   }
   const { cycles, id, name } = totals.credential;
   const progress = getProgress(totals, today, cycleIndex);

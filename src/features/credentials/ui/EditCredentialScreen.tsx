@@ -1,19 +1,19 @@
 import { updateCredential } from '@/entities/credential/service';
 import { findTemplate } from '@/entities/template/service';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { NotFoundScreen } from '@/shared/ui/screens/NotFoundScreen';
 
 import { getCycleNeighbors, getDerivedCycleMonths } from '../lib/cycles';
 import { createCredentialFormValues } from '../lib/formValues';
 import { returnToDetail } from '../lib/returnToDetail';
 import { useRouteCredential } from '../lib/useRouteCredential';
+import { CredentialNotFoundScreen } from './CredentialNotFoundScreen';
 import { CredentialForm } from './form/CredentialForm';
 
 export function EditCredentialScreen() {
   const { store } = useRuntime();
   const { totals } = useRouteCredential();
   if (!totals) {
-    return <NotFoundScreen />;
+    return <CredentialNotFoundScreen />;
   }
   const { credential } = totals;
   const { cycleIndex, id, templateId } = credential;

@@ -10,6 +10,6 @@ export function EditCycleScreen() {
   return totals && cycle ? (
     <PastCycleForm title="Edit cycle" credential={totals.credential} cycle={cycle} />
   ) : (
-    <NotFoundScreen />
+    <NotFoundScreen title="We can’t find that cycle" />
   );
 }

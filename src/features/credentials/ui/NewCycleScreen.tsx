@@ -1,15 +1,15 @@
 import { getPreviousCycleDates } from '@/entities/credential/lib/cycleDates';
-import { NotFoundScreen } from '@/shared/ui/screens/NotFoundScreen';
 
 import { copyCycleRules } from '../lib/cycles';
 import { useRouteCredential } from '../lib/useRouteCredential';
+import { CredentialNotFoundScreen } from './CredentialNotFoundScreen';
 import { PastCycleForm } from './form/PastCycleForm';
 
 export function NewCycleScreen() {
   const credential = useRouteCredential().totals?.credential;
   const earliestCycle = credential?.cycles[0];
   if (!credential || !earliestCycle) {
-    return <NotFoundScreen />;
+    return <CredentialNotFoundScreen />;
   }
 
   return (

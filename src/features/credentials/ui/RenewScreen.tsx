@@ -16,6 +16,7 @@ import { copyCycleRules, getCycleNeighbors, getRenewalDates } from '../lib/cycle
 import { getRenewalNotice } from '../lib/detailText';
 import { returnToDetail } from '../lib/returnToDetail';
 import { useRouteCredential } from '../lib/useRouteCredential';
+import { CredentialNotFoundScreen } from './CredentialNotFoundScreen';
 import { CycleForm } from './form/CycleForm';
 
 export function RenewScreen() {
@@ -24,7 +25,7 @@ export function RenewScreen() {
   // Read once: saving adds a cycle, which would change the screen during its exit transition.
   const [totals] = useState(useRouteCredential().totals);
   if (!totals) {
-    return <NotFoundScreen />;
+    return <CredentialNotFoundScreen />;
   }
   const { credential } = totals;
   const { cycleIndex, cycleStart, id, name, templateId } = credential;

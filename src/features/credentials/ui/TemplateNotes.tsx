@@ -16,7 +16,7 @@ export function TemplateNotes({ template }: { template: Template }) {
   return (
     <Section
       title="Other rules"
-      footnote="Perennial doesn’t track these. Even with your hours complete, check them with your board."
+      footnote="Perennial doesn’t track these, so check them with your board."
     >
       <Card style={styles.card}>
         <Text variant="callout">{otherRules}</Text>

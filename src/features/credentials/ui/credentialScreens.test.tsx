@@ -48,5 +48,5 @@ it('keeps general courses counting when a first minimum is added', async () => {
 
 it('shows the not-found state for an unknown id', async () => {
   await renderApp({ initialUrl: '/credentials/unknown' });
-  expect(screen.getByText('We can’t find that')).toBeOnTheScreen();
+  expect(screen.getByText('We can’t find that license')).toBeOnTheScreen();
 });

@@ -36,6 +36,6 @@ test('a reminder that the limit excludes is not reported as scheduled', () => {
   const otherSources = Array.from({ length: 20 }, () => createSource(20));
 
   expect(getText(createSource(5, { deadlineOffsets: [] }), '2028-01-16', otherSources)).toBe(
-    'Queued behind 60 other reminders',
+    'Scheduled when you open the app closer to the date',
   );
 });

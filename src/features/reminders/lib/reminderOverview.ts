@@ -8,7 +8,6 @@ import {
   type Reminder,
   type ReminderSource,
 } from './credentialReminders';
-import { MAX_REMINDER_COUNT } from './reminderPlan';
 
 export const KIND_LABELS: Record<Reminder['kind'], string> = {
   annualMinimum: 'Yearly minimum',
@@ -37,7 +36,7 @@ function isEverySwitchOff(source: ReminderSource): boolean {
   return !renewalOn && !(requiresHours(source) && (paceOn || deadlineOffsets.length > 0));
 }
 
-function describeMissingReminder(source: ReminderSource, { firstDate, today }: ReminderSchedule) {
+function describeMissingReminder(source: ReminderSource, today: CalendarDate) {
   const { setting, totals } = source;
   const { status } = getProgress(totals, today);
   if (totals.credential.cycleEnd < today) {
@@ -45,9 +44,6 @@ function describeMissingReminder(source: ReminderSource, { firstDate, today }: R
   }
   if (isEverySwitchOff(source)) {
     return 'Reminders are off';
-  }
-  if (listDueDateReminders(source, firstDate)[0] ?? listPaceReminders(source, firstDate, 1)[0]) {
-    return `Queued behind ${MAX_REMINDER_COUNT} other reminders`;
   }
   if (status === 'onTrack' && setting.paceOn) {
     return 'On pace, so nothing is scheduled';
@@ -58,12 +54,19 @@ function describeMissingReminder(source: ReminderSource, { firstDate, today }: R
 }
 
 /** Gives the date of the credential's next scheduled reminder, or the reason why it has none. */
-export function describeNextReminder(source: ReminderSource, schedule: ReminderSchedule) {
-  const reminder = schedule.plan.find(({ totals }) => totals === source.totals);
-  return reminder
-    ? {
-        isScheduled: true,
-        text: `Next: ${formatNearDate(reminder.date, schedule.today)} · ${KIND_LABELS[reminder.kind]}`,
-      }
-    : { isScheduled: false, text: describeMissingReminder(source, schedule) };
+export function describeNextReminder(
+  source: ReminderSource,
+  { firstDate, plan, today }: ReminderSchedule,
+) {
+  const reminder = plan.find(({ totals }) => totals === source.totals);
+  if (reminder) {
+    const dateText = formatNearDate(reminder.date, today);
+    return { isUpcoming: true, text: `Next: ${dateText} · ${KIND_LABELS[reminder.kind]}` };
+  }
+  const isOverCapacity =
+    listDueDateReminders(source, firstDate).length > 0 ||
+    listPaceReminders(source, firstDate, 1).length > 0;
+  return isOverCapacity
+    ? { isUpcoming: true, text: 'Scheduled when you open the app closer to the date' }
+    : { isUpcoming: false, text: describeMissingReminder(source, today) };
 }

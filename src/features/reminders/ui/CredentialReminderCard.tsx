@@ -22,7 +22,7 @@ import { DeadlineSwitch, PaceSwitch, RenewalSwitch } from './ReminderSwitches';
 
 interface CredentialReminderCardProps {
   source: ReminderSource;
-  nextReminder: { isScheduled: boolean; text: string };
+  nextReminder: { isUpcoming: boolean; text: string };
   tier: Tier;
   isExpanded: boolean;
   onToggle: () => void;
@@ -39,7 +39,7 @@ export function CredentialReminderCard({
   const isLargeText = useIsLargeText();
   const { setting, totals } = source;
   const { id, name } = totals.credential;
-  const { isScheduled, text } = nextReminder;
+  const { isUpcoming, text } = nextReminder;
   const hasHours = requiresHours(source);
 
   function saveChanges(changes: ReminderSettingChanges) {
@@ -48,7 +48,7 @@ export function CredentialReminderCard({
 
   const switchProps = { credentialName: name, setting, onChange: saveChanges };
   const iconTile = (
-    <IconTile icon={isScheduled ? 'bell' : 'bellOff'} tone={isScheduled ? 'accent' : 'neutral'} />
+    <IconTile icon={isUpcoming ? 'bell' : 'bellOff'} tone={isUpcoming ? 'accent' : 'neutral'} />
   );
 
   return (

@@ -1,5 +1,6 @@
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { Banner } from '@/shared/ui/Banner';
+import { Button } from '@/shared/ui/Button';
 import { showErrorToast } from '@/shared/ui/toast/showErrorToast';
 
 import { requestReminderPermission } from '../lib/reminderScheduler';
@@ -19,15 +20,17 @@ export function PermissionBanner({ permission }: { permission: 'denied' | 'undet
       }}
     />
   ) : (
-    <Banner
-      tone="accent"
-      icon="bell"
-      title="Never miss a deadline"
-      message="Get a reminder when you fall behind or a renewal is near."
-      action={{
-        label: 'Allow notifications',
-        onPress: () => requestReminderPermission(runtime).catch(showErrorToast),
-      }}
-    />
+    <>
+      <Banner
+        tone="accent"
+        icon="bell"
+        title="Never miss a deadline"
+        message="Get a reminder when you fall behind or a renewal is near."
+      />
+      <Button
+        label="Allow notifications"
+        onPress={() => requestReminderPermission(runtime).catch(showErrorToast)}
+      />
+    </>
   );
 }

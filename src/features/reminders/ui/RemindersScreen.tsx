@@ -17,7 +17,7 @@ import { PermissionBanner } from './PermissionBanner';
 /** With more credentials, only the first card starts expanded. */
 const MAX_INITIALLY_EXPANDED_COUNT = 2;
 const COLLAPSED_CARD_HEIGHT = 76;
-const BLOCKED_REMINDER = { isScheduled: false, text: 'Waiting for you to allow notifications' };
+const BLOCKED_REMINDER = { isUpcoming: false, text: 'Waiting for you to allow notifications' };
 
 export function RemindersScreen() {
   const { schedule, sources, tier } = useReminders();

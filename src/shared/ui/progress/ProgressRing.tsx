@@ -9,7 +9,6 @@ import { RingArc } from './RingArc';
 import { createRingGeometry, getArcLength, type RingGeometry, toDegrees } from './ringGeometry';
 
 const TRACK_OPACITY = 0.2;
-const TRACK_DOT_COUNT = 16;
 
 interface ProgressRingProps {
   /** Earned divided by required. `null` means that no hours are required. */
@@ -42,7 +41,7 @@ export function ProgressRing({
   return (
     <View accessible role="img" aria-label={accessibilityLabel} style={styles.container}>
       <Svg width={size} height={size}>
-        <RingTrack geometry={geometry} color={color} isDotted={fraction === null} />
+        <RingTrack geometry={geometry} color={color} isThin={fraction === null} />
         {fraction === 0 && (
           <Circle cx={center} cy={center - radius} r={strokeWidth / 4} fill={color} />
         )}
@@ -61,8 +60,9 @@ interface RingPartProps {
   color: string;
 }
 
-function RingTrack({ color, geometry, isDotted }: RingPartProps & { isDotted: boolean }) {
-  const { center, circumference, radius, strokeWidth } = geometry;
+/** A thin track is a full ring that cannot be mistaken for earned hours. */
+function RingTrack({ color, geometry, isThin }: RingPartProps & { isThin: boolean }) {
+  const { center, radius, strokeWidth } = geometry;
   return (
     <Circle
       cx={center}
@@ -70,10 +70,8 @@ function RingTrack({ color, geometry, isDotted }: RingPartProps & { isDotted: bo
       r={radius}
       fill="none"
       stroke={color}
-      strokeLinecap="round"
-      strokeOpacity={isDotted ? 0.55 : TRACK_OPACITY}
-      strokeWidth={isDotted ? strokeWidth * 0.55 : strokeWidth}
-      strokeDasharray={isDotted ? [0.01, circumference / TRACK_DOT_COUNT - 0.01] : undefined}
+      strokeOpacity={isThin ? 1 : TRACK_OPACITY}
+      strokeWidth={isThin ? strokeWidth * 0.4 : strokeWidth}
     />
   );
 }

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { getProgressTone } from '@/entities/progress/lib/statusLabel';
 import type { Progress } from '@/entities/progress/model';
 import { CredentialRing } from '@/entities/progress/ui/CredentialRing';
 import { StatusBadges } from '@/entities/progress/ui/StatusBadges';
-import { formatMonthDay } from '@/shared/lib/formatDate';
 import { formatHours } from '@/shared/lib/hours';
+import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 import { useIsLargeText } from '@/shared/ui/useIsLargeText';
 
@@ -19,18 +20,19 @@ const MAX_DISPLAY_LENGTH = 5;
 
 export function ProgressSummary({ progress }: { progress: Progress }) {
   const isLargeText = useIsLargeText();
-  const { cycleEnd, requiredHours } = progress.cycle;
-  const [figure, caption] =
-    requiredHours === 0
-      ? [formatMonthDay(cycleEnd), 'no hours required']
-      : [formatHours(progress.earnedHours), `of ${formatHours(requiredHours)} required`];
+  const { requiredHours } = progress.cycle;
+  const figure = formatHours(progress.earnedHours);
 
   return (
     <View style={styles.summary}>
       <CredentialRing progress={progress} size={isLargeText ? EMPTY_RING_SIZE : RING_SIZE}>
-        <Text variant={figure.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}>{figure}</Text>
+        {requiredHours === 0 ? (
+          <Icon name="calendar" size={44} tone={getProgressTone(progress)} />
+        ) : (
+          <Text variant={figure.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}>{figure}</Text>
+        )}
         <Text variant="caption" tone="secondary">
-          {caption}
+          {requiredHours === 0 ? 'no hours required' : `of ${formatHours(requiredHours)} required`}
         </Text>
       </CredentialRing>
       <StatusBadges isCentered progress={progress} />
