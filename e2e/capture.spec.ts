@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { getLaunchOptions } from '../dev/node/chromium';
 import {
   confirmDialog,
   expect,
@@ -21,6 +22,9 @@ const BLURRED_FILES = ['blurred-1.pdf', 'blurred-2.pdf'];
 const FIRST_TITLE = 'Fluid and Electrolyte Balance in Adults';
 /** The sample scenario's 65.25 h and the clean files' 6.5 h. */
 const EARNED_HOURS_TEXT = '71.75 h earned';
+
+// OCR needs the optimizing compilers that playwright.config.ts disables.
+test.use({ launchOptions: getLaunchOptions() });
 
 const getBorderColor = (field: Locator) =>
   field.locator('..').evaluate((frame) => getComputedStyle(frame).borderColor);

@@ -1,7 +1,13 @@
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// In order of preference. The headless shell spends no CPU time on a browser window.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const MACOS_CHROME_PATH = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 
 // Chromium keeps only the last --disable-features, so this list repeats those of Playwright's own
@@ -24,9 +30,10 @@ const DISABLED_FEATURES = [
 ];
 
 function findChromiumPath() {
-  const candidatePaths = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
   const executablePath =
     process.env.CHROMIUM_PATH ?? [...candidatePaths, MACOS_CHROME_PATH].find(existsSync);
   if (executablePath === undefined) {
@@ -35,7 +42,8 @@ function findChromiumPath() {
   return executablePath;
 }
 
-function getLaunchOptions() {
+/** @param {string[]} extraArguments */
+function getLaunchOptions(extraArguments = []) {
   return {
     executablePath: findChromiumPath(),
     args: [
@@ -45,6 +53,7 @@ function getLaunchOptions() {
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',
+      ...extraArguments,
     ],
   };
 }
