@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 
 import {
   confirmDialog,
@@ -23,6 +23,7 @@ import {
   FLORIDA_TEMPLATE,
   TEXAS_TEMPLATE,
 } from './support/credentials';
+import { pickGeneratedCsv } from './support/imports';
 
 async function saveNewActivity(page: Page, title: string, hours: string) {
   await getInput(page, 'Title').fill(title);
@@ -95,10 +96,7 @@ test('a deep link prefills the form from a cold start and saves nothing', async 
 
 test('the 21st activity keeps its draft and its file through the Paywall', async ({ page }) => {
   await openApp(page, { route: '/csv-import', tier: 'free' });
-  const csvPath = test.info().outputPath('twenty.csv');
-  const rows = Array.from({ length: 20 }, (_, index) => `Course ${index},2026-06-01,1`);
-  await writeFile(csvPath, ['Title,Date,Hours', ...rows].join('\n'));
-  await pickFiles(page, getButton(page, 'Choose a CSV file'), [csvPath]);
+  await pickGeneratedCsv(page, 20);
   await getButton(page, 'Import 20').click();
   await expect(getHeading(page, 'June 2026')).toBeVisible();
 

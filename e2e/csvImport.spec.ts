@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, getButton, openApp, pickFiles, test } from './support';
+import { pickGeneratedCsv } from './support/imports';
 
 async function chooseSpreadsheet(page: Page, fileName: string) {
   await openApp(page, { route: '/csv-import' });
@@ -26,15 +27,8 @@ test('an ambiguous spreadsheet asks once and lists its bad row', async ({ page }
 });
 
 test('a spreadsheet past the free limit survives the Paywall', async ({ page }) => {
-  const rows = Array.from({ length: 21 }, (_, index) => `Course ${index},2026-06-01,1`);
-  const file = {
-    name: 'log.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(['Title,Date,Hours', ...rows].join('\n')),
-  };
-  page.on('filechooser', (fileChooser) => fileChooser.setFiles(file));
   await openApp(page, { route: '/csv-import' });
-  await getButton(page, 'Choose a CSV file').click();
+  await pickGeneratedCsv(page, 21);
   const importButton = getButton(page, 'Import 21 activities');
 
   await importButton.click();

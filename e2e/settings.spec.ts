@@ -28,7 +28,7 @@ test('a backup restores the records after Delete all data', async ({ page }) => 
   await getButton(page, 'Back up first').click();
   const download = await receiveSharedFile(page, getButton(page, 'Create backup'));
   expect(download.suggestedFilename()).toBe('Perennial backup 2027-01-10.zip');
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, /^Back$/).click();
 
   await expect(getButton(page, 'Delete everything')).toBeDisabled();
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
@@ -38,7 +38,7 @@ test('a backup restores the records after Delete all data', async ({ page }) => 
   await reloadApp(page, '/settings/backup');
   await pickFiles(page, getButton(page, 'Choose a backup'), [await download.path()]);
   await expect(page.getByText(/^Adds 3 licenses and \d+ CE records/)).toBeVisible();
-  await page.getByRole('button', { name: 'Restore', exact: true }).click();
+  await getButton(page, /^Restore$/).click();
   await getButton(page, 'Go to Dashboard').click();
 
   await expect(getButton(page, 'Florida RN').first()).toBeVisible();

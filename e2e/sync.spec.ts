@@ -13,14 +13,12 @@ import {
   test,
 } from './support';
 
-async function turnSyncOn(page: Page) {
-  await page.getByRole('switch', { name: 'Sync with iCloud' }).click();
-  await expect(getButton(page, /Sync status.*Up to date/)).toBeVisible();
-}
+const getSyncSwitch = (page: Page) => page.getByRole('switch', { name: 'Sync with iCloud' });
 
 test('acceptance 12: offline use', async ({ page }) => {
   await openApp(page, { route: '/settings' });
-  await turnSyncOn(page);
+  await getSyncSwitch(page).click();
+  await expect(getButton(page, /Sync status.*Up to date/)).toBeVisible();
   await setDevOption(page, 'Network', 'Offline');
 
   await reloadApp(page, '/activities/new');
@@ -31,7 +29,7 @@ test('acceptance 12: offline use', async ({ page }) => {
   await getButton(page, 'Save activity').click();
   await expect(getHeading(page, 'Airway Basics')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Edit', exact: true }).click();
+  await getButton(page, /^Edit$/).click();
   await getInput(page, 'Title').fill('Advanced Airway');
   await getButton(page, 'Save changes').click();
   await expect(getHeading(page, 'Advanced Airway')).toBeVisible();
@@ -51,16 +49,16 @@ test('the welcome screen leads a new phone to sync', async ({ page }) => {
   await getButton(page, 'Restore or sync from another phone').click();
   await getButton(page, 'Set up sync').click();
 
-  await expect(page.getByRole('switch', { name: 'Sync with iCloud' })).toBeVisible();
+  await expect(getSyncSwitch(page)).toBeVisible();
 });
 
 test('a refusal shows its cause, and Retry recovers', async ({ page }) => {
   await openApp(page, { route: '/settings', scenario: 'sample' });
   await setDevOption(page, 'Sync storage', 'Refusing');
-  await page.getByRole('switch', { name: 'Sync with iCloud' }).click();
+  await getSyncSwitch(page).click();
   await openTab(page, 'Dashboard');
 
-  await page.getByRole('button', { name: 'Sync error', exact: true }).click();
+  await getButton(page, /^Sync error$/).click();
   await expect(page.getByText(/iCloud didn’t accept the sync/).last()).toBeVisible();
   await setDevOption(page, 'Sync storage', 'Available');
   await getButton(page, 'Retry').click();

@@ -5,20 +5,22 @@ import type { Runtime } from '@/shared/runtime/createRuntime';
 
 import { createActivityDraft } from './factories';
 
-/** Stores `content` as the bytes of a one-page PDF, without reading it, and files an activity for it. */
+type CertificateContent = string | Uint8Array;
+type ActivityOverrides = Partial<ActivityDraft> & { fileName?: string };
+
+/** Describes `content` as the bytes of a one-page PDF, without reading it. */
+export function createInspectedFile(content: CertificateContent, fileName = 'certificate.pdf') {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  return { bytes, fileName, mime: 'pdf', pageCount: 1, readerError: null } as const;
+}
+
+/** Adds an activity whose certificate is a file that holds `content`. */
 export function addActivityWithCertificate(
   runtime: Runtime,
-  content: string,
-  overrides?: Partial<ActivityDraft>,
+  content: CertificateContent,
+  { fileName, ...overrides }: ActivityOverrides = {},
 ) {
-  const bytes = new TextEncoder().encode(content);
-  const file = {
-    bytes,
-    fileName: 'certificate.pdf',
-    mime: 'pdf' as const,
-    pageCount: 1,
-    readerError: null,
-  };
+  const file = createInspectedFile(content, fileName);
   return storeCertificate(runtime, file, (transaction, certificate) => ({
     certificate,
     activityId: createActivity(

@@ -1,14 +1,13 @@
 import { selectActivities } from '@/entities/activity/lib/queries';
-import type { ActivityDraft } from '@/entities/activity/model';
-import { createActivity, updateActivity } from '@/entities/activity/service';
+import { updateActivity } from '@/entities/activity/service';
 import { CERTIFICATE_DIRECTORY } from '@/entities/certificate/lib/contentAddress';
 import { storeCertificate } from '@/entities/certificate/service';
 import { loadSettings, updateSettings } from '@/entities/settings/service';
 import { runSync } from '@/features/sync/lib/syncScheduler';
 import { createRuntime, type Runtime } from '@/shared/runtime/createRuntime';
 
+import { addActivityWithCertificate, createInspectedFile } from './addCertificate';
 import { createRemoteDirectory } from './createTestServices';
-import { createActivityDraft } from './factories';
 import { createTestRuntime } from './testRuntime';
 
 export function turnSyncOn(runtime: Runtime): Promise<void> {
@@ -37,20 +36,11 @@ export async function relaunchRuntime<Services extends Runtime['services']>(serv
   return runtime;
 }
 
-function createInspectedFile(content: string | Uint8Array, fileName = 'certificate.pdf') {
-  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  return { bytes, fileName, mime: 'pdf', pageCount: 1, readerError: null } as const;
-}
-
-/** Adds an activity whose certificate is a file that holds `content`. Returns the activity's id. */
-export function addActivityWithFile(
-  runtime: Runtime,
-  content: string | Uint8Array,
-  { fileName, ...overrides }: Partial<ActivityDraft> & { fileName?: string } = {},
+/** As `addActivityWithCertificate`, but returns only the activity's id. */
+export async function addActivityWithFile(
+  ...parameters: Parameters<typeof addActivityWithCertificate>
 ): Promise<string> {
-  return storeCertificate(runtime, createInspectedFile(content, fileName), (transaction, { id }) =>
-    createActivity(transaction, createActivityDraft({ ...overrides, certificateId: id })),
-  );
+  return (await addActivityWithCertificate(...parameters)).activityId;
 }
 
 export function attachFile(runtime: Runtime, activityId: string, content: string): Promise<void> {

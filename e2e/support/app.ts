@@ -4,7 +4,10 @@ import path from 'node:path';
 import type { LaunchOptions } from '../../dev/launch/launchOptions';
 import { PROJECT_DIRECTORY } from './baseConfig';
 
+export const DEFAULT_TODAY = '2027-01-10';
+
 const START_TIMEOUT_MS = 100_000;
+const EXPORT_TIMEOUT_MS = 60_000;
 
 interface OpenAppOptions extends LaunchOptions {
   route?: string;
@@ -14,12 +17,12 @@ async function waitForApp(page: Page) {
   await expect(page.locator('#root')).toContainText(/\w/, { timeout: START_TIMEOUT_MS });
 }
 
-/** Starts the app at `route`, by default with no data on 2027-01-10. */
+/** Starts the app at `route`, by default with no data on `DEFAULT_TODAY`. */
 export async function openApp(page: Page, { route = '/', ...options }: OpenAppOptions = {}) {
   const { metadata, use } = test.info().project;
   const launchOptions: LaunchOptions = {
     scenario: 'empty',
-    today: '2027-01-10',
+    today: DEFAULT_TODAY,
     fontScale: metadata.fontScale ?? 1,
     ...options,
   };
@@ -52,7 +55,7 @@ export async function pickFiles(page: Page, trigger: Locator, filePaths: string[
 /** Clicks `trigger` and returns the file that the app passes to the share sheet. */
 export async function receiveSharedFile(page: Page, trigger: Locator): Promise<Download> {
   const [download] = await Promise.all([
-    page.waitForEvent('download', { timeout: 60_000 }),
+    page.waitForEvent('download', { timeout: EXPORT_TIMEOUT_MS }),
     trigger.click(),
   ]);
   return download;

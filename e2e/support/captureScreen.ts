@@ -56,9 +56,9 @@ export async function captureScreen(page: Page, name: string) {
   await resetScroll();
   await saveImage(`${name}.png`);
   await checkAccessibility(page, name);
-  for (let number = 2; number <= MAX_IMAGE_COUNT && (await scrollDown()); number += 1) {
+  for (let index = 1; index < MAX_IMAGE_COUNT && (await scrollDown()); index += 1) {
     await page.waitForTimeout(LIST_RENDER_DURATION_MS);
-    await saveImage(`${name}-${number}.png`);
+    await saveImage(`${name}-${index + 1}.png`);
   }
   await resetScroll();
 }

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { openApp, pickDate } from './app';
+import { DEFAULT_TODAY, openApp, pickDate } from './app';
+import { getButton, getHeading } from './locators';
 
 export const FLORIDA_TEMPLATE = 'Florida Registered Nurse (RN)';
 export const TEXAS_TEMPLATE = 'Texas Registered Nurse (RN)';
@@ -13,23 +14,23 @@ export async function mockLookupPage(page: Page) {
 }
 
 /** Starts the app with the sample data and opens the Detail of the credential named `name`. */
-export async function openSampleCredential(page: Page, name: string, today = '2027-01-10') {
+export async function openSampleCredential(page: Page, name: string, today = DEFAULT_TODAY) {
   await openApp(page, { scenario: 'sample', today });
   await page.getByRole('button', { name }).last().click();
-  await expect(page.getByRole('button', { name: 'Verify' })).toBeVisible();
+  await expect(getButton(page, 'Verify')).toBeVisible();
 }
 
 /** Starts on the Dashboard and ends on the prefilled form. */
 export async function openTemplateForm(page: Page, query: string, templateName: string) {
-  await page.getByRole('button', { name: /^Add (your first|a) license$/ }).click();
+  await getButton(page, /^Add (your first|a) license$/).click();
   await page.getByRole('searchbox', { name: 'Search templates' }).fill(query);
   await page.getByRole('button', { name: templateName }).click();
 }
 
 /** Sets the expiry date (YYYY-MM-DD) in the open credential form and saves it. */
 export async function saveWithExpiryDate(page: Page, expiryDate: string) {
-  await pickDate(page, page.getByRole('button', { name: 'Expires on' }), expiryDate);
-  await page.getByRole('button', { name: 'Save license' }).click();
+  await pickDate(page, getButton(page, 'Expires on'), expiryDate);
+  await getButton(page, 'Save license').click();
 }
 
 /** Starts and ends on the Dashboard. */
@@ -41,9 +42,9 @@ async function addCredentialFromTemplate(
 ) {
   await openTemplateForm(page, query, templateName);
   await saveWithExpiryDate(page, expiryDate);
-  await expect(page.getByRole('button', { name: 'Verify' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByRole('heading', { name: 'Licenses' })).toBeVisible();
+  await expect(getButton(page, 'Verify')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getHeading(page, 'Licenses')).toBeVisible();
 }
 
 export const addFloridaCredential = (page: Page) =>

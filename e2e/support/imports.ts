@@ -1,4 +1,5 @@
-import type { Page } from '@playwright/test';
+import { type Page, test } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
 
 import { pauseRequests, pickFiles } from './app';
 import { getButton } from './locators';
@@ -22,4 +23,12 @@ export async function pickCertificates(page: Page, fileNames: string[], source =
 export async function importCertificates(page: Page, fileNames: string[], source?: string) {
   await getButton(page, 'Add CE').click();
   await pickCertificates(page, fileNames, source);
+}
+
+/** Answers the picker of the open CSV import screen with `rowCount` activities of June 2026. */
+export async function pickGeneratedCsv(page: Page, rowCount: number) {
+  const csvPath = test.info().outputPath('activities.csv');
+  const rows = Array.from({ length: rowCount }, (_, index) => `Course ${index},2026-06-01,1`);
+  await writeFile(csvPath, ['Title,Date,Hours', ...rows].join('\n'));
+  await pickFiles(page, getButton(page, 'Choose a CSV file'), [csvPath]);
 }

@@ -6,24 +6,24 @@ const isExternalUrl = (url: URL) =>
   url.protocol.startsWith('http') && !LOOPBACK_HOSTNAMES.includes(url.hostname);
 
 /** Fails a test on an uncaught error, a console error, or a request that leaves the machine. */
-export const test = baseTest.extend<{ pageProblems: string[] }>({
-  pageProblems: [
+export const test = baseTest.extend<{ pageErrors: string[] }>({
+  pageErrors: [
     async ({ context }, use) => {
-      const problems: string[] = [];
-      context.on('weberror', (webError) => problems.push(`page error: ${webError.error().stack}`));
+      const errors: string[] = [];
+      context.on('weberror', (webError) => errors.push(`page error: ${webError.error().stack}`));
       context.on('console', (message) => {
         if (message.type() === 'error') {
-          problems.push(`console error: ${message.text()}`);
+          errors.push(`console error: ${message.text()}`);
         }
       });
       await context.route(isExternalUrl, (route) => {
-        problems.push(`external request: ${route.request().url()}`);
+        errors.push(`external request: ${route.request().url()}`);
         return route.abort();
       });
 
-      await use(problems);
+      await use(errors);
 
-      expect(problems).toEqual([]);
+      expect(errors).toEqual([]);
     },
     { auto: true },
   ],
