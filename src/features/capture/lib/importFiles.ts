@@ -7,7 +7,7 @@ import type { PickedFile } from '@/shared/services/filePicker';
 import { clearSeenSummary } from './importSummary';
 import { requestImportWork } from './importWorker';
 
-export const MAX_BATCH_FILE_COUNT = 500;
+const MAX_BATCH_FILE_COUNT = 500;
 
 export class BatchLimitError extends ExpectedError<'tooManyFiles'> {
   constructor(fileCount: number) {

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 
-import { getErrorMessage } from '@/shared/lib/errorMessage';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import type { PickedFile } from '@/shared/services/filePicker';
-import { showToast } from '@/shared/ui/toast/toastStore';
+import { showErrorToast } from '@/shared/ui/toast/showErrorToast';
 
 import { importFiles } from './importFiles';
 
 interface OpenOptions {
-  /** Review takes the place of the current screen in the history. */
+  /** Review replaces the current screen in the history. */
   replacesScreen?: boolean;
 }
 
@@ -29,6 +28,6 @@ export function openImportedFiles(
       navigate({ pathname: '/review/[id]', params: { id } });
     }
   } catch (error) {
-    showToast({ message: getErrorMessage(error) });
+    showErrorToast(error);
   }
 }

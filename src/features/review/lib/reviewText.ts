@@ -17,7 +17,7 @@ export const getItemTitle = ({ fields, fileName }: Staged) => fields?.title.valu
 export function describeItem({ isPossibleDuplicate, staged }: ReviewItem) {
   const { error, fields } = staged;
   if (fields === null) {
-    return { reason: error ?? '', scoreText: null };
+    return { reason: error ?? 'Another course in this file', scoreText: null };
   }
   const { reason, score } = getLowestScoringField(fields);
   const scoreText = isPassingScore(score) ? null : formatScore(score);

@@ -17,7 +17,7 @@ import { navigateBack } from '@/shared/ui/screens/navigateBack';
 import { StackScreen } from '@/shared/ui/screens/StackScreen';
 import { StateView } from '@/shared/ui/StateView';
 
-import { openReview } from '../lib/navigation';
+import { openReview } from '../lib/openReview';
 import { reuseDuplicate } from '../lib/reviewActions';
 import { getItemTitle } from '../lib/reviewText';
 

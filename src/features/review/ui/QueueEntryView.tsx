@@ -17,7 +17,13 @@ interface QueueEntryViewProps {
 export function QueueEntryView({ credentials, entry }: QueueEntryViewProps) {
   switch (entry.type) {
     case 'filedHeader':
-      return <FiledHeader undoableIds={entry.undoableIds} unlinkedCount={entry.unlinkedCount} />;
+      return (
+        <FiledHeader
+          undoableIds={entry.undoableIds}
+          unlinkedCount={entry.unlinkedCount}
+          hasCredentials={credentials.length > 0}
+        />
+      );
     case 'header':
       return <QueueHeader title={entry.title} />;
     case 'heldHeader':

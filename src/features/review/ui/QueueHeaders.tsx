@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -41,12 +42,21 @@ export function HeldHeader({ heldCount }: { heldCount: number }) {
   );
 }
 
+const NO_MATCH_ADVICE = {
+  message: 'No license matched the date and category. Open an activity to choose one.',
+};
+const NO_CREDENTIAL_ADVICE = {
+  message: 'Add your license, and we’ll offer to count the CE whose dates fit.',
+  action: { label: 'Add a license', onPress: () => router.navigate('/credentials/templates') },
+};
+
 interface FiledHeaderProps {
   undoableIds: string[];
   unlinkedCount: number;
+  hasCredentials: boolean;
 }
 
-export function FiledHeader({ undoableIds, unlinkedCount }: FiledHeaderProps) {
+export function FiledHeader({ hasCredentials, undoableIds, unlinkedCount }: FiledHeaderProps) {
   const runtime = useRuntime();
 
   async function confirmUndoAll() {
@@ -71,7 +81,7 @@ export function FiledHeader({ undoableIds, unlinkedCount }: FiledHeaderProps) {
         <Banner
           tone="warning"
           title={`${formatCount(unlinkedCount, 'activity counts', 'activities count')} toward no license`}
-          message="No license matched the date and category. Open an activity to choose one."
+          {...(hasCredentials ? NO_MATCH_ADVICE : NO_CREDENTIAL_ADVICE)}
         />
       )}
     </QueueHeader>

@@ -12,7 +12,7 @@ import { Text } from '@/shared/ui/Text';
 import { showToast } from '@/shared/ui/toast/toastStore';
 
 import { dismissWithUndo } from '../lib/dismissWithUndo';
-import { openReview } from '../lib/navigation';
+import { openReview } from '../lib/openReview';
 import { canUndoFiling, undoFiling } from '../lib/reviewActions';
 import type { FiledItem, ReviewItem } from '../lib/reviewQueue';
 import { describeItem, describeLinks, getItemTitle } from '../lib/reviewText';

@@ -4,42 +4,63 @@ import { useState } from 'react';
 import { openActivity } from '@/entities/activity/lib/openActivity';
 import type { Staged } from '@/entities/staged/model';
 import { ActivityForm } from '@/features/activities/ui/ActivityForm';
+import { findActivityWithCertificate } from '@/features/capture/lib/duplicates';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { IconButton } from '@/shared/ui/IconButton';
+import { ActionList } from '@/shared/ui/lists/ActionList';
+import { CheckboxRow } from '@/shared/ui/lists/CheckboxRow';
 import { navigateBack } from '@/shared/ui/screens/navigateBack';
 import { StackScreen } from '@/shared/ui/screens/StackScreen';
-import { StateView } from '@/shared/ui/StateView';
 import { Text } from '@/shared/ui/Text';
 import { showToast } from '@/shared/ui/toast/toastStore';
 
 import { dismissWithUndo } from '../lib/dismissWithUndo';
 import { saveReviewedItem } from '../lib/reviewActions';
+import { mayListSeveralCourses, stageNextCourse } from '../lib/severalCourses';
 import { useReviewSequence } from '../lib/useReviewSequence';
+import { UnreadableFileView } from './UnreadableFileView';
 
 const MAX_POSITION_FONT_SCALE = 1.2;
 
-export function ReviewEditor({ reviewedCount, staged }: { staged: Staged; reviewedCount: number }) {
+interface ReviewEditorProps {
+  staged: Staged;
+  reviewedCount: null | number;
+}
+
+export function ReviewEditor({ reviewedCount, staged }: ReviewEditorProps) {
+  const { certificateId } = staged;
   const runtime = useRuntime();
-  const { openNextItem, positionText } = useReviewSequence(staged.id, reviewedCount);
+  const { nextItemId, openItem, positionText } = useReviewSequence(staged.id, reviewedCount);
   const [isEnteringManually, setIsEnteringManually] = useState(false);
+  const [hasNextCourse, setHasNextCourse] = useState(false);
+  const [previousCourse] = useState(() =>
+    certificateId === null
+      ? null
+      : findActivityWithCertificate(runtime.store.database, certificateId),
+  );
 
   const discardItem = () => {
     // The screen accepts a second press during its exit transition.
-    if (staged.status !== 'dismissed') {
-      dismissWithUndo(runtime, staged, 'Certificate discarded');
-      if (!openNextItem()) {
-        navigateBack();
-      }
+    if (staged.status === 'dismissed') {
+      return;
+    }
+    dismissWithUndo(runtime, staged, previousCourse ? 'Draft discarded' : 'Certificate discarded');
+    if (nextItemId === null) {
+      navigateBack();
+    } else {
+      openItem(nextItemId);
     }
   };
-  const continueAfterSave = (id: string) => {
-    if (openNextItem()) {
+  const continueAfterSave = (activityId: string) => {
+    const itemId = hasNextCourse ? stageNextCourse(runtime, staged) : nextItemId;
+    if (itemId === null) {
+      router.replace({ pathname: '/activities/[id]', params: { id: activityId } });
+    } else {
+      openItem(itemId);
       showToast({
         message: 'Activity saved',
-        action: { label: 'View', onPress: () => openActivity(id) },
+        action: { label: 'View', onPress: () => openActivity(activityId) },
       });
-    } else {
-      router.replace({ pathname: '/activities/[id]', params: { id } });
     }
   };
   const position = positionText !== null && (
@@ -51,19 +72,11 @@ export function ReviewEditor({ reviewedCount, staged }: { staged: Staged; review
   if (staged.error !== null && !isEnteringManually) {
     return (
       <StackScreen title="Review" trailing={position}>
-        <StateView
-          illustration="error"
-          title="We couldn’t read this file"
-          message={staged.error}
-          primaryAction={{ label: 'Enter manually', onPress: () => setIsEnteringManually(true) }}
-          secondaryAction={{ label: 'Discard', onPress: discardItem }}
-        >
-          <Text variant="caption" tone="secondary" align="center">
-            {staged.certificateId === null
-              ? `${staged.fileName} can’t be attached.`
-              : `${staged.fileName} stays attached if you enter the details.`}
-          </Text>
-        </StateView>
+        <UnreadableFileView
+          staged={staged}
+          onEnterManually={() => setIsEnteringManually(true)}
+          onDiscard={discardItem}
+        />
       </StackScreen>
     );
   }
@@ -83,8 +96,21 @@ export function ReviewEditor({ reviewedCount, staged }: { staged: Staged; review
           />
         </>
       }
+      notices={
+        mayListSeveralCourses(staged) && (
+          <ActionList>
+            <CheckboxRow
+              title="Add another course from this file"
+              isChecked={hasNextCourse}
+              onChange={setHasNextCourse}
+            />
+          </ActionList>
+        )
+      }
+      initialValues={previousCourse ? { provider: previousCourse.provider } : undefined}
       stagedFields={staged.fields}
-      certificateId={staged.certificateId}
+      certificateId={certificateId}
+      saveLabel={hasNextCourse ? 'Save and add another' : undefined}
       onSave={(draft) => saveReviewedItem(runtime, staged.id, draft)}
       onSaved={continueAfterSave}
       onDiscard={discardItem}

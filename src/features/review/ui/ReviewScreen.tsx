@@ -26,7 +26,7 @@ function ReadingState() {
   );
 }
 
-function ReviewItemScreen({ id, reviewedCount }: { id: string; reviewedCount: number }) {
+function ReviewItemScreen({ id, reviewedCount }: { id: string; reviewedCount: null | number }) {
   const staged = useDatabaseQuery((database) => selectStaged(database, id));
   // Once open, the editor stays through a save or a discard, so the exit transition shows no other state.
   const [isEditorOpen, setIsEditorOpen] = useState(false);
@@ -51,5 +51,6 @@ function ReviewItemScreen({ id, reviewedCount }: { id: string; reviewedCount: nu
 
 export function ReviewScreen() {
   const { id, reviewedCount } = useLocalSearchParams<{ id: string; reviewedCount?: string }>();
-  return <ReviewItemScreen key={id} id={id} reviewedCount={Number(reviewedCount) || 0} />;
+  const parsedCount = reviewedCount === undefined ? null : Number(reviewedCount) || 0;
+  return <ReviewItemScreen key={id} id={id} reviewedCount={parsedCount} />;
 }

@@ -4,7 +4,7 @@ import { selectActivities } from '@/entities/activity/lib/queries';
 import { createPickedFile } from '@dev/testing/createPickedFile';
 import { createTestServices } from '@dev/testing/createTestServices';
 import { floridaCredential } from '@dev/testing/factories';
-import { addManualActivities, pickAcceptanceFiles } from '@dev/testing/importFixtures';
+import { addManualActivities, pickAcceptanceFiles, runImport } from '@dev/testing/importFixtures';
 import { renderApp } from '@dev/testing/renderApp';
 import { findButton, layOutLists, pickDate, pressButton } from '@dev/testing/screenActions';
 import { addCredential } from '@dev/testing/testRuntime';
@@ -55,6 +55,30 @@ it('opens the camera at once, and attaches a damaged file to a manual entry', as
   expect(selectActivities(runtime.store.database)).toMatchObject([
     { title: 'Typed by hand', certificateId: expect.any(String) },
   ]);
+});
+
+it('saves two courses from one captured file, and leaves the queue alone', async () => {
+  const app = await renderApp({
+    initialUrl: '/capture',
+    seedData: async (runtime) =>
+      runImport(runtime, await pickAcceptanceFiles(runtime, ['truncated.pdf'])),
+  });
+  await pickFromFiles(app, ['../bundle-three-certificates.pdf']);
+  await userEvent.press(await screen.findByRole('checkbox', { name: /Add another course/ }));
+  await pressButton('Save and add another');
+
+  await userEvent.paste(screen.getByLabelText('Title'), 'Second course');
+  await userEvent.paste(screen.getByLabelText('Hours'), '2');
+  await pickDate(/^Completed on/, '2026-12-03');
+  await pressButton('Save activity');
+
+  const [second, first] = selectActivities(app.runtime.store.database);
+  expect(second).toMatchObject({
+    title: 'Second course',
+    provider: 'Oakhurst Lantern CE',
+    certificateId: first?.certificateId,
+  });
+  expect(app.getPathname()).toBe(`/activities/${second?.id}`);
 });
 
 it('opens the Paywall for the 21st activity and keeps the draft', async () => {
