@@ -2,12 +2,9 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { countActivities } from '@/entities/activity/lib/queries';
-import { countCredentials } from '@/entities/credential/lib/queries';
 import { useSetting } from '@/entities/settings/lib/useSetting';
+import { useRecordCounts } from '@/features/paywall/lib/useRecordCounts';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
-import type { Database } from '@/shared/services/database';
 import { Button } from '@/shared/ui/Button';
 import { StackScreen } from '@/shared/ui/screens/StackScreen';
 
@@ -17,14 +14,12 @@ import { BackupTaskStatus } from './BackupTaskStatus';
 import { OperationCard } from './OperationCard';
 import { RestorePreviewView } from './RestorePreviewView';
 
-const selectHasRecords = (database: Database) =>
-  countCredentials(database) + countActivities(database) > 0;
-
 export function BackupScreen() {
   const runtime = useRuntime();
   const task = useStore(getBackupTaskStore(runtime));
   const lastBackupAt = useSetting('lastBackupAt');
-  const hasRecords = useRecordQuery(selectHasRecords);
+  const { activityCount, credentialCount } = useRecordCounts();
+  const hasRecords = credentialCount + activityCount > 0;
   const isRunning = task.status === 'running';
   useEffect(() => () => dismissBackupTask(runtime), [runtime]);
 
@@ -79,7 +74,7 @@ export function BackupScreen() {
             label="Set up sync"
             variant="tonal"
             isDisabled={isRunning}
-            onPress={() => router.navigate('/settings/sync')}
+            onPress={() => router.replace('/settings/sync')}
           />
         </OperationCard>
       )}

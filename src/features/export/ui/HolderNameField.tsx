@@ -1,8 +1,8 @@
 import { useSetting } from '@/entities/settings/lib/useSetting';
 import { updateSettings } from '@/entities/settings/service';
-import { reportSaveError } from '@/features/paywall/lib/openPaywall';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { TextField } from '@/shared/ui/fields/TextField';
+import { showErrorToast } from '@/shared/ui/toast/showErrorToast';
 
 const MAX_NAME_LENGTH = 120;
 
@@ -13,7 +13,7 @@ export function HolderNameField() {
       label="Name on transcript (optional)"
       placeholder="Full name"
       value={useSetting('holderName')}
-      onChangeText={(holderName) => updateSettings(runtime, { holderName }).catch(reportSaveError)}
+      onChangeText={(holderName) => updateSettings(runtime, { holderName }).catch(showErrorToast)}
       maxLength={MAX_NAME_LENGTH}
       autoCapitalize="words"
       autoComplete="name"

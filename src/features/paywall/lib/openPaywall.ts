@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 
 import { FreeLimitError } from '@/entities/entitlement/service';
-import { getErrorMessage } from '@/shared/lib/errorMessage';
-import { showToast } from '@/shared/ui/toast/toastStore';
+import { showErrorToast } from '@/shared/ui/toast/showErrorToast';
 
 import type { PaywallTrigger } from './paywallText';
 
@@ -15,6 +14,6 @@ export function reportSaveError(error: unknown): void {
   if (error instanceof FreeLimitError) {
     openPaywall(error.reason);
   } else {
-    showToast({ message: getErrorMessage(error) });
+    showErrorToast(error);
   }
 }

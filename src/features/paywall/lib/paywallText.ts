@@ -69,3 +69,17 @@ export function describePlan({ kind, expiresAt }: Entitlement, nowMs: number): s
     ? planName
     : `${planName} · active through ${formatDate(toCalendarDate(expiresAt))}`;
 }
+
+/** A downgrade, a sync or a restore can leave more records than the limit. */
+function formatUsage(recordCount: number, limit: number, pluralNoun: string): string {
+  return recordCount > limit
+    ? `${recordCount} ${pluralNoun} (limit ${limit})`
+    : `${recordCount} of ${limit} ${pluralNoun}`;
+}
+
+export function describeFreeUsage(credentialCount: number, activityCount: number): string {
+  return [
+    formatUsage(credentialCount, FREE_RECORD_LIMITS.credential, 'licenses'),
+    formatUsage(activityCount, FREE_RECORD_LIMITS.activity, 'CE records'),
+  ].join(' · ');
+}

@@ -1,5 +1,5 @@
-import { getErrorMessage } from '@/shared/lib/errorMessage';
 import type { Runtime } from '@/shared/runtime/createRuntime';
+import { showErrorToast } from '@/shared/ui/toast/showErrorToast';
 import { showToast } from '@/shared/ui/toast/toastStore';
 
 import { restorePro } from './purchase';
@@ -13,6 +13,6 @@ export async function restoreWithToast(runtime: Runtime): Promise<void> {
         : 'No purchase was found for this store account.',
     });
   } catch (error) {
-    showToast({ message: getErrorMessage(error) });
+    showErrorToast(error);
   }
 }

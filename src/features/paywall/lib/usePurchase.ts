@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { getErrorMessage } from '@/shared/lib/errorMessage';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import type { OfferKind, PurchaseOutcome } from '@/shared/services/billing';
 import { playSaveHaptic } from '@/shared/ui/playSaveHaptic';
+import { showErrorToast } from '@/shared/ui/toast/showErrorToast';
 import { showToast } from '@/shared/ui/toast/toastStore';
 
 import { purchasePro } from './purchase';
@@ -28,9 +28,7 @@ export function usePurchase() {
   }
 
   const startPurchase = (kind: OfferKind) =>
-    purchasePro(runtime, kind).then(reportOutcome, (error: unknown) =>
-      showToast({ message: getErrorMessage(error) }),
-    );
+    purchasePro(runtime, kind).then(reportOutcome, showErrorToast);
 
   return { isPending, startPurchase };
 }

@@ -1,5 +1,5 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -8,7 +8,6 @@ import type { OfferKind } from '@/shared/services/billing';
 import { Banner } from '@/shared/ui/Banner';
 import { BusyOverlay } from '@/shared/ui/BusyOverlay';
 import { Button } from '@/shared/ui/Button';
-import { navigateBack } from '@/shared/ui/screens/navigateBack';
 import { StackScreen } from '@/shared/ui/screens/StackScreen';
 import { Spinner } from '@/shared/ui/Spinner';
 import { StateView } from '@/shared/ui/StateView';
@@ -17,28 +16,13 @@ import { TextButton } from '@/shared/ui/TextButton';
 
 import { describeBillingTerms, getPaywallMessage, getPurchaseLabel } from '../lib/paywallText';
 import { restoreWithToast } from '../lib/restoreWithToast';
+import { useCloseOnPlanChange } from '../lib/useCloseOnPlanChange';
 import { useOffers } from '../lib/useOffers';
 import { useOwnedPlan } from '../lib/useOwnedPlan';
 import { usePurchase } from '../lib/usePurchase';
 import { LegalLinks } from './LegalLinks';
 import { PlanOption } from './PlanOption';
 import { ProIntroduction } from './ProIntroduction';
-
-/** Returns to the draft that opened the Paywall once a purchase, a restore or an approval lands. */
-function useCloseOnPlanChange(ownedKind: null | OfferKind, isBusy: boolean) {
-  const [initialKind] = useState(ownedKind);
-  const isFocused = useIsFocused();
-  const shouldClose =
-    isFocused &&
-    !isBusy &&
-    ownedKind !== null &&
-    (ownedKind !== initialKind || ownedKind === 'lifetime');
-  useEffect(() => {
-    if (shouldClose) {
-      navigateBack();
-    }
-  }, [shouldClose]);
-}
 
 export function PaywallScreen() {
   const { trigger } = useLocalSearchParams<{ trigger?: string }>();
@@ -98,8 +82,8 @@ export function PaywallScreen() {
         <ProIntroduction message={getPaywallMessage(trigger)} />
       )}
       {status === 'loading' && (
-        <View accessible role="progressbar" aria-label="Loading plans" style={styles.loading}>
-          <Spinner size="large" />
+        <View style={styles.loading}>
+          <Spinner size="large" accessibilityLabel="Loading plans" />
         </View>
       )}
       {selectedOffer && (

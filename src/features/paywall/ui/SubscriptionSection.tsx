@@ -1,19 +1,17 @@
 import { Platform } from 'react-native';
 
-import { countActivities } from '@/entities/activity/lib/queries';
-import { countCredentials } from '@/entities/credential/lib/queries';
-import { FREE_RECORD_LIMITS } from '@/entities/entitlement/lib/tier';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
 import { Badge } from '@/shared/ui/Badge';
 import { ActionList } from '@/shared/ui/lists/ActionList';
 import { ListRow } from '@/shared/ui/lists/ListRow';
 import { Section } from '@/shared/ui/Section';
+import { showErrorToast } from '@/shared/ui/toast/showErrorToast';
 
-import { openPaywall, reportSaveError } from '../lib/openPaywall';
-import { describePlan } from '../lib/paywallText';
+import { openPaywall } from '../lib/openPaywall';
+import { describeFreeUsage, describePlan } from '../lib/paywallText';
 import { restoreWithToast } from '../lib/restoreWithToast';
 import { useOwnedPlan } from '../lib/useOwnedPlan';
+import { useRecordCounts } from '../lib/useRecordCounts';
 
 const SUBSCRIPTIONS_URL = Platform.select({
   ios: 'https://apps.apple.com/account/subscriptions',
@@ -21,13 +19,12 @@ const SUBSCRIPTIONS_URL = Platform.select({
 });
 
 function FreePlanRow() {
-  const credentialCount = useRecordQuery(countCredentials);
-  const activityCount = useRecordQuery(countActivities);
+  const { activityCount, credentialCount } = useRecordCounts();
   return (
     <ListRow
       icon="star"
       title="Free plan"
-      subtitle={`${credentialCount} of ${FREE_RECORD_LIMITS.credential} licenses · ${activityCount} of ${FREE_RECORD_LIMITS.activity} CE records`}
+      subtitle={describeFreeUsage(credentialCount, activityCount)}
       trailing={<Badge label="Get Pro" tone="accent" />}
       accessory={null}
       onPress={() => openPaywall()}
@@ -59,7 +56,7 @@ export function SubscriptionSection() {
             icon="settings"
             title="Manage subscription"
             accessory="externalLink"
-            onPress={() => linkOpener.openUrl(SUBSCRIPTIONS_URL).catch(reportSaveError)}
+            onPress={() => linkOpener.openUrl(SUBSCRIPTIONS_URL).catch(showErrorToast)}
           />
         )}
         <ListRow

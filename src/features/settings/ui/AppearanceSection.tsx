@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useSetting } from '@/entities/settings/lib/useSetting';
 import type { Settings } from '@/entities/settings/model';
 import { updateSettings } from '@/entities/settings/service';
-import { reportSaveError } from '@/features/paywall/lib/openPaywall';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { Card } from '@/shared/ui/Card';
 import { Section } from '@/shared/ui/Section';
 import { SegmentedControl } from '@/shared/ui/SegmentedControl';
+import { showErrorToast } from '@/shared/ui/toast/showErrorToast';
 
 import { AccentPicker } from './AccentPicker';
 
@@ -22,7 +22,7 @@ export function AppearanceSection() {
   const selectedTheme = useSetting('theme');
   const selectedAccent = useSetting('accent');
   const saveSettings = (changes: Partial<Settings>) =>
-    updateSettings(runtime, changes).catch(reportSaveError);
+    updateSettings(runtime, changes).catch(showErrorToast);
 
   return (
     <Section title="Appearance">

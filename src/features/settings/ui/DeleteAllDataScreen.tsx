@@ -1,16 +1,13 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { countActivities } from '@/entities/activity/lib/queries';
-import { countCredentials } from '@/entities/credential/lib/queries';
 import { useSetting } from '@/entities/settings/lib/useSetting';
 import { describeLastBackup, formatRecordCounts } from '@/features/backup/lib/backupText';
-import { reportSaveError } from '@/features/paywall/lib/openPaywall';
+import { useRecordCounts } from '@/features/paywall/lib/useRecordCounts';
 import { eraseRemoteData } from '@/features/sync/lib/syncActions';
 import { STORE_TEXT } from '@/features/sync/lib/syncMessages';
 import { useHasSyncedCopy } from '@/features/sync/lib/useHasSyncedCopy';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
 import { Banner } from '@/shared/ui/Banner';
 import { Button } from '@/shared/ui/Button';
 import { TextField } from '@/shared/ui/fields/TextField';
@@ -18,6 +15,7 @@ import { ActionList } from '@/shared/ui/lists/ActionList';
 import { ListRow } from '@/shared/ui/lists/ListRow';
 import { SwitchRow } from '@/shared/ui/lists/SwitchRow';
 import { StackScreen } from '@/shared/ui/screens/StackScreen';
+import { showErrorToast } from '@/shared/ui/toast/showErrorToast';
 import { showToast } from '@/shared/ui/toast/toastStore';
 
 import { CONFIRMATION_WORD, deleteAllData, isConfirmationWord } from '../lib/deleteAllData';
@@ -29,9 +27,7 @@ export function DeleteAllDataScreen() {
   const lastBackupAt = useSetting('lastBackupAt');
   const hasSyncedCopy = useHasSyncedCopy();
   const isFullySynced = useSetting('syncState') === 'upToDate';
-  const credentialCount = useRecordQuery(countCredentials);
-  const activityCount = useRecordQuery(countActivities);
-  const recordCounts = formatRecordCounts({ credentialCount, activityCount });
+  const recordCounts = formatRecordCounts(useRecordCounts());
 
   async function deleteAndLeave() {
     // First, so that a failure leaves this phone as it was.
@@ -51,7 +47,7 @@ export function DeleteAllDataScreen() {
           label="Delete everything"
           variant="danger"
           isDisabled={!isConfirmationWord(typedText)}
-          onPress={() => deleteAndLeave().catch(reportSaveError)}
+          onPress={() => deleteAndLeave().catch(showErrorToast)}
         />
       }
     >

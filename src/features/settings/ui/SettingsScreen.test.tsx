@@ -20,7 +20,7 @@ test('the sync switch runs the first sync and the row shows its time', async () 
   expect(await screen.findByText(/^Up to date · 12:00\sPM$/)).toBeTruthy();
 });
 
-test('a restore brings back a deleted record when the user asks for it', async () => {
+test('a restore undeletes a record when the user asks for it', async () => {
   const { runtime } = await renderApp({
     initialUrl: '/settings/backup',
     async seedData(runtime) {

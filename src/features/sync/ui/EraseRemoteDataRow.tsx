@@ -1,6 +1,6 @@
-import { reportSaveError } from '@/features/paywall/lib/openPaywall';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { ListRow } from '@/shared/ui/lists/ListRow';
+import { showErrorToast } from '@/shared/ui/toast/showErrorToast';
 import { showToast } from '@/shared/ui/toast/toastStore';
 
 import { eraseRemoteData } from '../lib/syncActions';
@@ -32,7 +32,7 @@ export function EraseRemoteDataRow() {
       title={eraseTitle}
       subtitle="Turn off sync on your other phones first, or they will upload it again."
       isDestructive
-      onPress={() => confirmAndErase().catch(reportSaveError)}
+      onPress={() => confirmAndErase().catch(showErrorToast)}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useSetting } from '@/entities/settings/lib/useSetting';
-import { reportSaveError } from '@/features/paywall/lib/openPaywall';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { Banner } from '@/shared/ui/Banner';
+import { showErrorToast } from '@/shared/ui/toast/showErrorToast';
 
 import { retrySync } from '../lib/syncActions';
 import { useSyncStatus } from '../lib/useSyncStatus';
@@ -17,7 +17,7 @@ export function SyncErrorBanner() {
     <Banner
       tone="danger"
       message={detail}
-      action={{ label: 'Retry', onPress: () => retrySync(runtime).catch(reportSaveError) }}
+      action={{ label: 'Retry', onPress: () => retrySync(runtime).catch(showErrorToast) }}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useSetting } from '@/entities/settings/lib/useSetting';
-import { reportSaveError } from '@/features/paywall/lib/openPaywall';
 import { formatCount } from '@/shared/lib/formatCount';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { Banner } from '@/shared/ui/Banner';
@@ -9,6 +8,7 @@ import { ActionList } from '@/shared/ui/lists/ActionList';
 import { ListRow } from '@/shared/ui/lists/ListRow';
 import { StackScreen } from '@/shared/ui/screens/StackScreen';
 import { Text } from '@/shared/ui/Text';
+import { showErrorToast } from '@/shared/ui/toast/showErrorToast';
 
 import { enableSync } from '../lib/syncActions';
 import { SKIPPED_SNAPSHOT_MESSAGE, STORE_TEXT } from '../lib/syncMessages';
@@ -43,7 +43,7 @@ export function SyncScreen() {
           <ListRow
             icon="directory"
             title="Choose the sync folder"
-            onPress={() => enableSync(runtime).catch(reportSaveError)}
+            onPress={() => enableSync(runtime).catch(showErrorToast)}
           />
         )}
       </ActionList>

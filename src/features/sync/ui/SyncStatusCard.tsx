@@ -2,17 +2,29 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useSetting } from '@/entities/settings/lib/useSetting';
-import { reportSaveError } from '@/features/paywall/lib/openPaywall';
+import { useRecordCounts } from '@/features/paywall/lib/useRecordCounts';
+import { formatCount } from '@/shared/lib/formatCount';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { useToday } from '@/shared/runtime/useToday';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { IconTile } from '@/shared/ui/IconTile';
 import { Text } from '@/shared/ui/Text';
+import { showErrorToast } from '@/shared/ui/toast/showErrorToast';
 
 import { retrySync } from '../lib/syncActions';
 import { formatSyncTime } from '../lib/syncStatus';
 import { useSyncStatus } from '../lib/useSyncStatus';
+
+/** Tells the user of a new phone whether the records arrived. */
+function RecordCounts() {
+  const { activityCount, credentialCount } = useRecordCounts();
+  return (
+    <Text variant="calloutStrong" align="center">
+      {`${formatCount(credentialCount, 'license')} · ${formatCount(activityCount, 'CE record')}`}
+    </Text>
+  );
+}
 
 export function SyncStatusCard() {
   const runtime = useRuntime();
@@ -31,6 +43,7 @@ export function SyncStatusCard() {
         <Text tone="secondary" align="center">
           {detail}
         </Text>
+        {syncState === 'upToDate' && <RecordCounts />}
         {lastSyncAt !== null && (
           <Text variant="caption" tone="secondary" align="center">
             {`Last synced ${formatSyncTime(lastSyncAt, today)}`}
@@ -42,7 +55,7 @@ export function SyncStatusCard() {
           label={syncState === 'error' ? 'Retry' : 'Sync now'}
           variant={syncState === 'error' ? 'primary' : 'tonal'}
           isBusy={syncState === 'syncing'}
-          onPress={() => retrySync(runtime).catch(reportSaveError)}
+          onPress={() => retrySync(runtime).catch(showErrorToast)}
         />
       )}
     </Card>

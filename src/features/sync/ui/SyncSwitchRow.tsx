@@ -1,7 +1,7 @@
 import { useSetting } from '@/entities/settings/lib/useSetting';
-import { reportSaveError } from '@/features/paywall/lib/openPaywall';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { SwitchRow } from '@/shared/ui/lists/SwitchRow';
+import { showErrorToast } from '@/shared/ui/toast/showErrorToast';
 
 import { disableSync, enableSync } from '../lib/syncActions';
 import { STORE_TEXT } from '../lib/syncMessages';
@@ -15,7 +15,7 @@ export function SyncSwitchRow() {
       icon="cloud"
       title={STORE_TEXT[runtime.services.syncStore.kind].switchTitle}
       isOn={syncOn}
-      onChange={(isOn) => (isOn ? enableSync : disableSync)(runtime).catch(reportSaveError)}
+      onChange={(isOn) => (isOn ? enableSync : disableSync)(runtime).catch(showErrorToast)}
     />
   );
 }
