@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-import SpinnerOverlay from 'react-native-loading-spinner-overlay';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { Modal, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -12,10 +11,11 @@ interface BusyOverlayProps {
 
 /** A modal that blocks input. On iOS, hide it before presenting another modal or a share sheet. */
 export function BusyOverlay({ isVisible, message }: BusyOverlayProps) {
-  const { theme } = useUnistyles();
+  if (!isVisible) {
+    return null;
+  }
   return (
-    // Without `spinnerKey`, each render remounts the content and resets the screen reader's focus.
-    <SpinnerOverlay spinnerKey="busy" visible={isVisible} overlayColor={theme.colors.scrim}>
+    <Modal aria-label={message} transparent statusBarTranslucent navigationBarTranslucent>
       <View style={styles.container}>
         <View accessible role="alert" aria-label={message} aria-live="polite" style={styles.panel}>
           <Spinner size="large" />
@@ -24,7 +24,7 @@ export function BusyOverlay({ isVisible, message }: BusyOverlayProps) {
           </Text>
         </View>
       </View>
-    </SpinnerOverlay>
+    </Modal>
   );
 }
 
@@ -34,6 +34,7 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     justifyContent: 'center',
     padding: theme.spacing.xxl,
+    backgroundColor: theme.colors.scrim,
   },
   panel: {
     gap: theme.spacing.lg,
