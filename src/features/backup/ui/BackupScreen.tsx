@@ -13,6 +13,7 @@ import { describeLastBackup } from '../lib/backupText';
 import { BackupTaskStatus } from './BackupTaskStatus';
 import { OperationCard } from './OperationCard';
 import { RestorePreviewView } from './RestorePreviewView';
+import { RestoreResultView } from './RestoreResultView';
 
 export function BackupScreen() {
   const runtime = useRuntime();
@@ -30,10 +31,17 @@ export function BackupScreen() {
       </StackScreen>
     );
   }
+  if (task.status === 'restored') {
+    return (
+      <StackScreen title="Restore">
+        <RestoreResultView result={task.result} />
+      </StackScreen>
+    );
+  }
 
   return (
     // The key returns the scroll position to the top, where the status is.
-    <StackScreen key={task.status} title="Backup">
+    <StackScreen key={task.status} title={hasRecords ? 'Back up and restore' : 'Restore or sync'}>
       <BackupTaskStatus task={task} />
       {hasRecords && (
         <OperationCard

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -9,7 +8,7 @@ import { Spinner } from '@/shared/ui/Spinner';
 import { Text } from '@/shared/ui/Text';
 
 import type { BackupOperation, BackupTask } from '../lib/backupTask';
-import { describeMissingCertificates, describeResult } from '../lib/backupText';
+import { describeMissingCertificates } from '../lib/backupText';
 
 const OPERATION_TITLES: Record<BackupOperation, { running: string; failed: string }> = {
   backup: { running: 'Creating your backup', failed: 'No backup was created' },
@@ -52,15 +51,6 @@ export function BackupTaskStatus({ task }: { task: BackupTask }) {
         />
       ) : (
         <Banner message="Check that the file reached the place you chose. A backup protects you only once it’s off this phone." />
-      );
-    case 'restored':
-      return (
-        <Banner
-          tone={task.result.missingCertificateCount > 0 ? 'warning' : 'success'}
-          title="Restore finished"
-          message={describeResult(task.result)}
-          action={{ label: 'Go to Dashboard', onPress: () => router.dismissTo('/') }}
-        />
       );
     default:
       return null;

@@ -11,20 +11,25 @@ import { ImportForm } from './ImportForm';
 export function CsvImportScreen() {
   const services = useServices();
   const [pickedTable, setPickedTable] = useState<null | PickedTable>(null);
+  const [pickCount, setPickCount] = useState(0);
   const [errorMessage, setErrorMessage] = useState<null | string>(null);
 
-  function chooseFile() {
-    return pickCsvTable(services).then(
-      (table) => {
+  async function chooseFile() {
+    try {
+      const table = await pickCsvTable(services);
+      if (table !== null) {
         setPickedTable(table);
-        setErrorMessage(null);
-      },
-      (error: unknown) => setErrorMessage(getErrorMessage(error)),
-    );
+        setPickCount(pickCount + 1);
+      }
+    } catch (error) {
+      setPickedTable(null);
+      setErrorMessage(getErrorMessage(error));
+    }
   }
 
   if (pickedTable !== null) {
-    return <ImportForm {...pickedTable} onChangeFile={() => setPickedTable(null)} />;
+    // The key discards the columns and answers of the previous file.
+    return <ImportForm key={pickCount} {...pickedTable} onChangeFile={chooseFile} />;
   }
   return (
     <StackScreen title="Import a spreadsheet">
@@ -32,7 +37,7 @@ export function CsvImportScreen() {
         <StateView
           illustration="export"
           title="Bring your CE log along"
-          message="Save your spreadsheet as CSV, with a title, hours and a date for each course. You’ll see a preview before anything is added."
+          message="Save your spreadsheet as “CSV UTF-8”, with a title, hours and a date for each course. You’ll see a preview before anything is added."
           primaryAction={{ label: 'Choose a CSV file', icon: 'table', onPress: chooseFile }}
         />
       ) : (

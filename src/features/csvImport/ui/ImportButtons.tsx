@@ -15,7 +15,7 @@ interface ImportButtonsProps {
 
 function getImportLabel({ plan, hasUnmappedField }: ImportButtonsProps): string {
   if (plan === null) {
-    return hasUnmappedField ? 'Choose the columns above' : 'Answer the question above';
+    return hasUnmappedField ? 'Choose the columns above' : 'Answer above to continue';
   }
   return plan.activities.length === 0
     ? 'Nothing new to import'

@@ -24,7 +24,7 @@ export function ImportForm({
   fileName,
   table,
   onChangeFile,
-}: PickedTable & { onChangeFile: () => void }) {
+}: PickedTable & { onChangeFile: () => Promise<void> }) {
   const [choices, setChoices] = useState<ImportChoices>(() => ({
     mapping: matchColumns(table.headers),
     dateOrder: null,
@@ -76,7 +76,7 @@ export function ImportForm({
       {rows && rows.rejectedRows.length > 0 && (
         <Banner
           tone="warning"
-          message={`${formatCount(rows.rejectedRows.length, 'row')} can’t be imported. The reasons are at the end of this page.`}
+          message={`${formatCount(rows.rejectedRows.length, 'row')} can’t be imported. See why at the end of this page.`}
         />
       )}
       <ColumnSection

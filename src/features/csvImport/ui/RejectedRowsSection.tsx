@@ -14,7 +14,7 @@ export function RejectedRowsSection({ rows }: { rows: RejectedRow[] }) {
   return (
     <Section
       title={`${formatCount(rows.length, 'row')} left out`}
-      footnote="Fix them and import the file again. Nothing is added twice."
+      footnote="Correct the file and import it again. Nothing is added twice."
     >
       <ActionList>
         {rows.slice(0, visibleCount).map(({ rowNumber, cause }) => (

@@ -81,5 +81,5 @@ export function describeFreeUsage(credentialCount: number, activityCount: number
   return [
     formatUsage(credentialCount, FREE_RECORD_LIMITS.credential, 'licenses'),
     formatUsage(activityCount, FREE_RECORD_LIMITS.activity, 'CE records'),
-  ].join(' · ');
+  ].join('\n');
 }
