@@ -12,13 +12,18 @@ import { Platform } from 'react-native';
 import { App } from '@/App';
 
 import type { DevEnvironment } from './launch/devEnvironment';
+import { simulateFailure } from './launch/simulateFailure';
+import { urlLaunchOptions } from './launch/urlLaunchOptions';
 
 const startEnvironment: () => Promise<DevEnvironment> =
   Platform.OS === 'web'
     ? require('./browser/startBrowserEnvironment').startBrowserEnvironment
     : require('./phone/startPhoneEnvironment').startPhoneEnvironment;
 
-const environmentPromise = startEnvironment();
+const environmentPromise = startEnvironment().then((environment) => {
+  simulateFailure(environment.services, urlLaunchOptions.failure);
+  return environment;
+});
 
 function DevApp() {
   const { overlay, services } = use(environmentPromise);

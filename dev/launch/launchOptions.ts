@@ -15,6 +15,7 @@ export const launchOptionsSchema = z
     notifications: permissionSchema,
     tier: z.enum(['free', 'pro']),
     billing: z.enum(['purchased', 'cancelled', 'refused', 'pending', 'unreachable']),
+    failure: z.enum(['render', 'startup']),
     devMenu: z.enum(['hidden', 'visible']),
   })
   .partial();

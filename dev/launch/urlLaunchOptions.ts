@@ -11,4 +11,4 @@ function takeLaunchOptions(): LaunchOptions {
   return options;
 }
 
-export const urlLaunchOptions = Platform.OS === 'web' ? takeLaunchOptions() : {};
+export const urlLaunchOptions: LaunchOptions = Platform.OS === 'web' ? takeLaunchOptions() : {};

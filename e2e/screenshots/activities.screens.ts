@@ -1,6 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, expect, getButton, openApp, pickDate, pickFiles, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  getButton,
+  openApp,
+  pickDate,
+  pickFiles,
+  reloadApp,
+  test,
+} from '../support';
+import { deleteStoredPhotos } from '../support/export';
 
 async function openSampleActivity(page: Page, title: string) {
   await openApp(page, { route: '/activities', scenario: 'sample', camera: 'denied' });
@@ -83,7 +93,28 @@ test('attachment problems and the viewer', async ({ page }) => {
   await captureScreen(page, 'certificate-viewer');
 });
 
-test('deleted activity', async ({ page }) => {
-  await openApp(page, { route: '/activities/unknown' });
-  await captureScreen(page, 'activity-not-found');
+test('the license sheet', async ({ page }) => {
+  await openApp(page, { route: '/activities/new?hours=2', scenario: 'large' });
+  await getButton(page, /^All \d+ licenses/).click();
+  await captureScreen(page, 'activity-license-sheet');
+  await page.getByRole('searchbox').fill('astronaut');
+  await captureScreen(page, 'activity-license-sheet-no-results');
+});
+
+test('an activity without a license', async ({ page }) => {
+  await openApp(page, { route: '/activities/new?title=Stroke Care&hours=2' });
+  await captureScreen(page, 'activity-new-no-license');
+  await getButton(page, 'Save activity').click();
+  await captureScreen(page, 'activity-detail-unlinked');
+  await getButton(page, 'Delete activity').click();
+  await captureScreen(page, 'activity-deleted');
+});
+
+test('a certificate that is not yet synced', async ({ page }) => {
+  await openApp(page, { scenario: 'sample' });
+  await deleteStoredPhotos(page);
+  await reloadApp(page, '/activities');
+  await getButton(page, 'Negative-Pressure').click();
+  await expect(page.getByText('isn’t on this phone yet')).toBeVisible();
+  await captureScreen(page, 'activity-detail-not-synced');
 });

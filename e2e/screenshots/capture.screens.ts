@@ -1,5 +1,20 @@
-import { captureScreen, expect, getButton, openApp, reloadApp, test } from '../support';
-import { importCertificates, pickCertificates, READING_TIMEOUT } from '../support/imports';
+import {
+  captureScreen,
+  expect,
+  getButton,
+  getCheckbox,
+  getInput,
+  openApp,
+  pickFiles,
+  reloadApp,
+  test,
+} from '../support';
+import {
+  importCertificates,
+  pauseOcr,
+  pickCertificates,
+  READING_TIMEOUT,
+} from '../support/imports';
 
 const CLEAN_FILES = ['clean-1.pdf', 'clean-2.pdf', 'clean-3.pdf'];
 
@@ -76,4 +91,26 @@ test('single files', async ({ page }) => {
   await reloadApp(page, '/capture');
   await pickCertificates(page, ['blurred-2.pdf']);
   await captureScreen(page, 'review-reading');
+});
+
+test('the queue before the first result', async ({ page }) => {
+  await openApp(page, { route: '/capture' });
+  await pauseOcr(page);
+  await pickCertificates(page, ['blurred-1.pdf', 'blurred-2.pdf']);
+  await getButton(page, 'Reading').click();
+  await captureScreen(page, 'review-queue-reading');
+});
+
+test('a file with several courses', async ({ page }) => {
+  await openApp(page, { route: '/capture' });
+  await pickFiles(page, getButton(page, 'Files'), ['bundle-three-certificates.pdf']);
+  await getCheckbox(page, 'Add another course').click();
+  await captureScreen(page, 'review-several-courses');
+
+  await getButton(page, 'Save and add another').click();
+  await expect(getInput(page, 'Title')).toHaveValue('');
+  await captureScreen(page, 'review-next-course');
+
+  await reloadApp(page, '/');
+  await captureScreen(page, 'dashboard-empty-to-review');
 });

@@ -1,4 +1,4 @@
-import { captureScreen, getButton, openApp, pickDate, setToday, test } from '../support';
+import { captureScreen, getButton, openApp, pickDate, reloadApp, setToday, test } from '../support';
 import {
   MOCK_LOOKUP_URL,
   mockLookupPage,
@@ -100,4 +100,36 @@ test('card without hours', async ({ page }) => {
   await openTemplateForm(page, 'bls', 'Basic Life Support');
   await saveWithExpiryDate(page, '2027-06-30');
   await captureScreen(page, 'credential-date-only');
+});
+
+test('the template list', async ({ page }) => {
+  await openApp(page, { route: '/credentials/templates' });
+  await captureScreen(page, 'credential-templates-all');
+});
+
+test('editing a credential and its earlier cycle', async ({ page }) => {
+  await openSampleCredential(page, 'Florida RN');
+  await getButton(page, 'Add an earlier cycle').click();
+  await captureScreen(page, 'credential-cycle-new');
+  await getButton(page, 'Save cycle').click();
+  await captureScreen(page, 'credential-past-cycle');
+  await getButton(page, 'Edit this cycle').click();
+  await captureScreen(page, 'credential-cycle-edit');
+
+  await openSampleCredential(page, 'Florida RN');
+  await getButton(page, /^Edit$/).click();
+  await captureScreen(page, 'credential-edit');
+});
+
+test('renewal after a short cycle', async ({ page }) => {
+  await openSampleCredential(page, 'Florida RN', '2027-05-03');
+  await getButton(page, 'Renew cycle').click();
+  await getButton(page, /^Renew$/).click();
+  await captureScreen(page, 'credential-renewed-short');
+});
+
+test('renewal of a cycle that has not started', async ({ page }) => {
+  await openSampleCredential(page, 'Florida RN', '2025-04-01');
+  await reloadApp(page, `${new URL(page.url()).pathname}/renew`);
+  await captureScreen(page, 'credential-renew-unavailable');
 });

@@ -1,4 +1,5 @@
-import { captureScreen, expect, openApp, setToday, test } from '../support';
+import { captureScreen, expect, getButton, openApp, setToday, test } from '../support';
+import { openSampleCredential } from '../support/credentials';
 
 test('empty dashboard', async ({ page }) => {
   await openApp(page);
@@ -16,7 +17,15 @@ test('dashboard through a cycle', async ({ page }) => {
   await captureScreen(page, 'dashboard-on-track');
 });
 
-test('unknown link', async ({ page }) => {
-  await openApp(page, { route: '/no-such-screen' });
-  await captureScreen(page, 'not-found');
+test('an upcoming renewal and an archived credential', async ({ page }) => {
+  await openSampleCredential(page, 'Florida RN', '2027-06-15');
+  await getButton(page, 'Archive license').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Archived/).click();
+  await captureScreen(page, 'dashboard-renewal');
+});
+
+test('dashboard with 100 credentials', async ({ page }) => {
+  await openApp(page, { scenario: 'large' });
+  await captureScreen(page, 'dashboard-large');
 });

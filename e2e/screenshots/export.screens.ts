@@ -42,3 +42,10 @@ test('export without data', async ({ page }) => {
   await openApp(page, { route: '/export' });
   await captureScreen(page, 'export-empty');
 });
+
+test('export with 100 credentials', async ({ page }) => {
+  await openApp(page, { route: '/export', scenario: 'large' });
+  await captureScreen(page, 'export-large');
+  await page.getByRole('button', { name: /^Period/ }).click();
+  await captureScreen(page, 'export-period');
+});
