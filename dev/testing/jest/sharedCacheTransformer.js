@@ -2,10 +2,20 @@ const babelJest = require('babel-jest').default;
 const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 
-/** Matches source whose output depends on the platform, or on a migration that Babel inlines. */
-const UNSHAREABLE_PATTERN = /EXPO_OS|\.sql'/;
+// Libraries load a module on first use, and Reanimated's mock runs no worklet. The preset compiles
+// worklets unless both of its options are false.
+const LIBRARY_OVERRIDE = {
+  test: /node_modules/,
+  presets: [['babel-preset-expo', { lazyImports: () => true, reanimated: false, worklets: false }]],
+};
 
-const neutralTransformer = babelJest.createTransformer();
+const createBabelTransformer = (platform) =>
+  babelJest.createTransformer({
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+    overrides: [LIBRARY_OVERRIDE],
+  });
+
+const neutralTransformer = createBabelTransformer();
 
 function getSharedCacheKey(source, sourcePath, options) {
   return neutralTransformer.getCacheKey(source, sourcePath, {
@@ -16,15 +26,14 @@ function getSharedCacheKey(source, sourcePath, options) {
 
 /**
  * babel-jest with one cache for the iOS and the Android project. Jest's own cache is separate for
- * each project, so a cold run would transform about 1,800 modules twice.
+ * each project, so a cold run would transform each module twice.
  */
 function createTransformer({ platform }) {
-  const babelTransformer = babelJest.createTransformer({
-    caller: { name: 'metro', bundler: 'jest', platform },
-  });
+  const babelTransformer = createBabelTransformer(platform);
 
   function transformSource(source, sourcePath, options) {
-    if (UNSHAREABLE_PATTERN.test(source)) {
+    // Babel inlines this variable, so the output depends on the platform.
+    if (source.includes('EXPO_OS')) {
       return babelTransformer.process(source, sourcePath, options);
     }
     const cacheKey = getSharedCacheKey(source, sourcePath, options);
