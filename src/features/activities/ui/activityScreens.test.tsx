@@ -43,11 +43,13 @@ describe('activity screens', () => {
       addActivityWithCertificate(runtime, 'original'),
     );
     const { localPath } = certificate;
-    await services.fileStore.documents.deleteFile(localPath);
+    await act(() => services.fileStore.documents.deleteFile(localPath));
     act(() => openActivity(activityId));
     expect(await screen.findByText(/isn’t on this phone yet/)).toBeOnTheScreen();
 
-    await services.fileStore.documents.writeFile(localPath, new TextEncoder().encode('original'));
+    await act(() =>
+      services.fileStore.documents.writeFile(localPath, new TextEncoder().encode('original')),
+    );
     act(() => runtime.store.write(() => undefined));
 
     expect(

@@ -14,7 +14,7 @@ const CLEAN_TITLE = 'Fluid and Electrolyte Balance in Adults';
 type App = Awaited<ReturnType<typeof renderApp>>;
 
 async function pickFromFiles({ runtime, services }: App, fileNames: string[]) {
-  services.filePicker.queueFiles(await pickAcceptanceFiles(runtime, fileNames));
+  services.filePicker.queueFiles(await act(() => pickAcceptanceFiles(runtime, fileNames)));
   await pressButton(/^Files/);
 }
 
@@ -101,7 +101,7 @@ it('returns to the Dashboard for shared files, and offers those that could count
     initialUrl: '/settings',
     seedData: (runtime) => addCredential(runtime, floridaCredential),
   });
-  const files = await pickAcceptanceFiles(runtime, ['clean-1.pdf', 'clean-2.pdf']);
+  const files = await act(() => pickAcceptanceFiles(runtime, ['clean-1.pdf', 'clean-2.pdf']));
   await act(async () => services.launchIntentSource.emitIntent({ type: 'files', files }));
   expect(getPathname()).toBe('/');
   await layOutLists();

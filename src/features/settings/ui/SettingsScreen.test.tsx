@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { countActivities } from '@/entities/activity/lib/queries';
 import { deleteActivity } from '@/entities/activity/service';
@@ -57,5 +57,5 @@ test('Delete all data also erases the synced copy when the user asks for it', as
 
   expect(await screen.findByText('All data deleted')).toBeTruthy();
   expect(getPathname()).toBe('/');
-  expect((await services.syncStore.listContents()).snapshotIds).toEqual([]);
+  expect((await act(() => services.syncStore.listContents())).snapshotIds).toEqual([]);
 });
