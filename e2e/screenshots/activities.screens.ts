@@ -96,6 +96,7 @@ test('attachment problems and the viewer', async ({ page }) => {
 test('the license sheet', async ({ page }) => {
   await openApp(page, { route: '/activities/new?hours=2', scenario: 'large' });
   await getButton(page, /^All \d+ licenses/).click();
+  await page.getByRole('searchbox').fill('ohio');
   await captureScreen(page, 'activity-license-sheet');
   await page.getByRole('searchbox').fill('astronaut');
   await captureScreen(page, 'activity-license-sheet-no-results');

@@ -23,13 +23,13 @@ test('export progress and omitted certificates', async ({ page }) => {
   await captureScreen(page, 'export-omitted');
 });
 
-test('export failure', async ({ page, pageProblems }) => {
+test('export failure', async ({ page, pageErrors }) => {
   await openApp(page, { route: '/export', scenario: 'sample' });
   await page.route('**/print', (route) => route.fulfill({ body: 'not a PDF' }));
 
   await getTranscriptButton(page).click();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-  expect(pageProblems.splice(0)).toHaveLength(1);
+  expect(pageErrors.splice(0)).toHaveLength(1);
   await captureScreen(page, 'export-failed');
 });
 

@@ -1,10 +1,10 @@
 import { captureScreen, expect, getButton, openApp, test } from '../support';
 
 for (const failure of ['startup', 'render'] as const) {
-  test(`${failure} failure`, async ({ page, pageProblems }) => {
+  test(`${failure} failure`, async ({ page, pageErrors }) => {
     await openApp(page, { failure });
     await expect(getButton(page, 'Retry')).toBeVisible();
-    expect(pageProblems.splice(0)).toEqual([expect.stringContaining('Simulated failure')]);
+    expect(pageErrors.splice(0)).toEqual([expect.stringContaining('Simulated failure')]);
     await captureScreen(page, `failure-${failure}`);
   });
 }
