@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { describeFreeUsage } from './paywallText';
+import { describeFreeUsage, getPaywallMessage } from './paywallText';
 
 test.each([
   [0, 0, '0 of 2 licenses\n0 of 20 CE records'],
@@ -9,4 +9,10 @@ test.each([
   [1, 21, '1 of 2 licenses\n21 CE records (limit 20)'],
 ])('describeFreeUsage(%i, %i) is %j', (credentialCount, activityCount, expectedText) => {
   expect(describeFreeUsage(credentialCount, activityCount)).toBe(expectedText);
+});
+
+test('the Paywall names the plan of a subscriber', () => {
+  expect(getPaywallMessage(undefined, 'yearly')).toBe(
+    'You have the Yearly plan. You can switch to another here.',
+  );
 });

@@ -31,7 +31,13 @@ const TRIGGER_MESSAGES = new Map<string | undefined, string>([
 ]);
 
 /** `trigger` is a route parameter, so it can be any text. */
-export function getPaywallMessage(trigger: string | undefined): string {
+export function getPaywallMessage(
+  trigger: string | undefined,
+  ownedKind: null | OfferKind,
+): string {
+  if (ownedKind !== null) {
+    return `You have the ${PLAN_NAMES[ownedKind]} plan. You can switch to another here.`;
+  }
   return (
     TRIGGER_MESSAGES.get(trigger) ?? 'Every license and every certificate, ready for an audit.'
   );

@@ -79,7 +79,7 @@ export function PaywallScreen() {
           primaryAction={{ label: 'Try again', onPress: reloadOffers }}
         />
       ) : (
-        <ProIntroduction message={getPaywallMessage(trigger)} />
+        <ProIntroduction message={getPaywallMessage(trigger, ownedKind)} />
       )}
       {status === 'loading' && (
         <View style={styles.loading}>

@@ -5,6 +5,7 @@ import { Icon } from '@/shared/ui/Icon';
 import { Logo } from '@/shared/ui/Logo';
 import { Text } from '@/shared/ui/Text';
 
+const MAX_MESSAGE_WIDTH = 280;
 const BENEFITS = [
   'Unlimited licenses and CE records',
   'Audit-ready PDF transcript and CSV',
@@ -18,7 +19,7 @@ export function ProIntroduction({ message }: { message: string }) {
       <Text role="heading" variant="title" align="center">
         Perennial Pro
       </Text>
-      <Text tone="secondary" align="center">
+      <Text tone="secondary" align="center" style={styles.message}>
         {message}
       </Text>
       <View style={styles.benefits}>
@@ -35,6 +36,7 @@ export function ProIntroduction({ message }: { message: string }) {
 
 const styles = StyleSheet.create((theme) => ({
   container: { alignItems: 'center', gap: theme.spacing.xs },
+  message: { maxWidth: MAX_MESSAGE_WIDTH },
   benefits: { maxWidth: '100%', gap: theme.spacing.md, paddingVertical: theme.spacing.lg },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
   benefitText: { flexShrink: 1 },

@@ -46,7 +46,12 @@ function ReviewItemScreen({ id, reviewedCount }: { id: string; reviewedCount: nu
   if (staged?.activityId) {
     return <Redirect href={{ pathname: '/activities/[id]', params: { id: staged.activityId } }} />;
   }
-  return <NotFoundScreen message="This certificate is no longer in your review queue." />;
+  return (
+    <NotFoundScreen
+      title="We can’t find that certificate"
+      message="It’s no longer in your review queue."
+    />
+  );
 }
 
 export function ReviewScreen() {
