@@ -66,8 +66,8 @@ export function importActivities(
   const newActivities = activities.map((activity) => {
     const { exportedId } = activity;
     return exportedId === null || usedIds.has(exportedId)
-      ? { ...activity, id: transaction.createUuid() }
-      : { ...activity, id: exportedId, updatedAt: nextVersions.get(exportedId) ?? 1 };
+      ? { id: transaction.createUuid(), ...activity }
+      : { id: exportedId, updatedAt: nextVersions.get(exportedId) ?? 1, ...activity };
   });
   insertActivities(transaction, newActivities);
   return newActivities.map((activity) => activity.id);

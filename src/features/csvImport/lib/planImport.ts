@@ -65,7 +65,7 @@ export function planImport(parsedRows: ParsedRow[], stored: StoredRecords): Impo
     if (
       firstRow === undefined ||
       storedKeys.has(key) ||
-      storedKeys.has(getRowKey(firstRow.fields))
+      (firstRow.activityId !== null && storedKeys.has(getRowKey(firstRow.fields)))
     ) {
       duplicateCount += 1;
       continue;
@@ -74,11 +74,11 @@ export function planImport(parsedRows: ParsedRow[], stored: StoredRecords): Impo
       rows.length - new Set(rows.map((row) => `${row.credentialId} ${row.credentialName}`)).size;
     const { rowNumber, fields, activityId } = firstRow;
     activities.push({
-      ...fields,
       certificateId: null,
       links: resolveLinks(firstRow, rows),
       rowNumber,
       exportedId: activityId,
+      ...fields,
     });
   }
 

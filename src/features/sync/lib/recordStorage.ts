@@ -14,6 +14,9 @@ import { type CertificateRow, getLastUpdatedAt, type RecordSet } from './recordS
 
 const { localPath, retainUntil, ...certificateColumns } = getTableColumns(certificateTable);
 
+/** Assigning `id` its own value would still make SQLite look up the links of each updated row. */
+const { id, ...activityValueColumns } = getTableColumns(activityTable);
+
 /** Leaves out certificates that only the review queue or Undo refers to. */
 export function selectUsedCertificates(database: Database): CertificateRow[] {
   const usedIds = database.select({ id: activityTable.certificateId }).from(activityTable);
@@ -64,7 +67,7 @@ export function writeMergeChanges(transaction: Transaction, changes: RecordSet):
   upsertRows(database, credentialTable, changes.credentials);
   upsertRows(database, credentialCycleTable, changes.cycles);
   upsertRows(database, reminderSettingTable, changes.reminderSettings);
-  upsertRows(database, activityTable, changes.activities);
+  upsertRows(database, activityTable, changes.activities, Object.values(activityValueColumns));
   upsertRows(database, activityCredentialTable, changes.links);
   transaction.observeUpdatedAt(getLastUpdatedAt(changes));
 }
