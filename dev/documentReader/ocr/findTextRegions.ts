@@ -17,7 +17,8 @@ const MAX_REGION_COUNT = 250;
 
 const getHeight = (glyph: Glyph) => glyph.bottom - glyph.top;
 const getCenterX = (glyph: Glyph) => (glyph.left + glyph.right) / 2;
-const getMedian = (values: number[]) => values.sort((a, b) => a - b)[values.length >> 1] ?? 0;
+const getMedian = (values: number[]) =>
+  values.sort((first, second) => first - second)[values.length >> 1] ?? 0;
 
 function getBounds(glyphs: Glyph[]): Glyph {
   return {
@@ -125,7 +126,9 @@ export function findTextRegions(glyphs: Glyph[]): TextRegion[] {
   const longRows = rows.filter((row) => row.length >= MIN_SLOPE_GLYPH_COUNT);
   const regions = rows.slice(0, MAX_REGION_COUNT).map((row) => {
     const getDistance = (other: Glyph[]) => Math.abs(other[0]!.top - row[0]!.top);
-    const [nearestRow = []] = [...longRows].sort((a, b) => getDistance(a) - getDistance(b));
+    const [nearestRow = []] = [...longRows].sort(
+      (first, second) => getDistance(first) - getDistance(second),
+    );
     return createRegion(row, measureSlope(longRows.includes(row) ? row : nearestRow));
   });
   return regions.filter(

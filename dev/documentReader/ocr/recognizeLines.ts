@@ -2,6 +2,7 @@
 // analysis loses table cells, lone digits and pale or inverted text, so only its recognizer is used.
 import type { Worker as OcrWorker, PSM, Word } from 'tesseract.js';
 
+import { concatBytes } from '@/shared/lib/concatBytes';
 import type { PageText, TextLine } from '@/shared/services/documentReader';
 
 import { findGlyphs } from './findGlyphs';
@@ -45,10 +46,7 @@ function cropRegion(gray: Plane, { left, right, top, bottom, slope }: TextRegion
 /** Tesseract decodes PGM, which needs no compression step. */
 function encodePgm({ values, width, height }: Plane): Uint8Array {
   const header = new TextEncoder().encode(`P5\n${width} ${height}\n255\n`);
-  const bytes = new Uint8Array(header.length + values.length);
-  bytes.set(header);
-  bytes.set(values, header.length);
-  return bytes;
+  return concatBytes([header, values]);
 }
 
 /** Tesseract reads a logo or a border at the end of a line as a short, uncertain word. */

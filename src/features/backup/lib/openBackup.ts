@@ -61,7 +61,7 @@ export async function openBackup(
     try {
       return entry === undefined ? null : await readZipEntry(fileStore, uri, entry);
     } catch (error) {
-      // One unreadable certificate must not cost the user the rest of the backup.
+      // One unreadable certificate must not fail the restore of the other records.
       if (error instanceof BackupError) {
         return null;
       }

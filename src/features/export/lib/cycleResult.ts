@@ -11,7 +11,7 @@ export function describeShortfall(
   return `${formatHours(deficitHours)} ${endDate < today ? 'short' : 'still needed'}`;
 }
 
-/** Describes hours only: pace and registry checks are the holder's own business. */
+/** Depends on hours only, not on pace or the registry check. */
 export function describeCycleResult(
   { cycle, deficitHours }: CycleTotals,
   today: CalendarDate,

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { selectTier } from '@/entities/entitlement/lib/queries';
 import { canUseFeature } from '@/entities/entitlement/lib/tier';
@@ -22,31 +22,38 @@ export type ExportJob =
 
 const IDLE_JOB: ExportJob = { status: 'idle' };
 
-/** Runs one export at a time. Leaving the screen cancels it. */
-export function useExportJob() {
-  const runtime = useRuntime();
-  const { services } = runtime;
-  const [job, setJob] = useState<ExportJob>(IDLE_JOB);
-  const controllerRef = useRef<AbortController>(null);
-
-  useEffect(() => () => controllerRef.current?.abort(), []);
+/** Starting a task aborts the previous one. A failed task becomes a job that can be retried. */
+function createTaskRunner(setJob: (job: ExportJob) => void) {
+  let activeController: AbortController | undefined;
 
   function resetJob() {
-    controllerRef.current?.abort();
+    activeController?.abort();
     setJob(IDLE_JOB);
   }
 
   function runTask(task: (signal: AbortSignal) => Promise<void>): Promise<void> {
     resetJob();
-    const controller = new AbortController();
-    controllerRef.current = controller;
-    return task(controller.signal).catch((error: unknown) => {
-      if (!controller.signal.aborted) {
+    activeController = new AbortController();
+    const { signal } = activeController;
+    return task(signal).catch((error: unknown) => {
+      if (!signal.aborted) {
         logError(error);
         setJob({ status: 'failed', message: getErrorMessage(error), retry: () => runTask(task) });
       }
     });
   }
+
+  return { resetJob, runTask };
+}
+
+/** Runs one export at a time. Leaving the screen cancels it. */
+export function useExportJob() {
+  const runtime = useRuntime();
+  const { services } = runtime;
+  const [job, setJob] = useState<ExportJob>(IDLE_JOB);
+  const [{ resetJob, runTask }] = useState(() => createTaskRunner(setJob));
+
+  useEffect(() => resetJob, [resetJob]);
 
   async function shareUnlessAborted(file: SharedFile, signal: AbortSignal) {
     if (!signal.aborted) {

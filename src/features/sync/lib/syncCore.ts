@@ -11,7 +11,7 @@ import { decodeSnapshot, encodeSnapshot, SnapshotError } from './snapshot';
 
 const CHECKPOINT_KEY = 'syncCheckpoint';
 
-/** Spares a launch from reading merged snapshots again. It holds only for the records of `localId`. */
+/** Lets a launch skip the merged snapshots. It is valid only while the local snapshot has `localId`. */
 const checkpointSchema = z.object({ localId: z.string(), mergedIds: z.array(z.string()) });
 
 interface LocalSnapshot extends RemoteSnapshot {

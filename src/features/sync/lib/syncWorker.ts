@@ -92,7 +92,7 @@ export const getSyncWorker = memoizeByRuntime((runtime) => {
       });
       return queuedRun;
     },
-    /** Waits for the current run, then discards what the core remembers of the records. */
+    /** Waits for the current run, then discards the cached snapshot and merged ids. */
     resetCore: () =>
       enqueueTask(async () => {
         synchronizeOnce = createSyncCore(runtime, assertSyncOn);

@@ -1,6 +1,9 @@
 /** US Letter in CSS pixels. WebKit scales a body of this width to the paper, as Chromium does. */
 export const PAGE_WIDTH_PX = 816;
 export const CELL_PADDING_PX = { vertical: 5, right: 14 };
+export const TABLE_GAP_PX = 26;
+export const LEAD_GAP_PX = 6;
+export const FACT_PADDING_PX = 2;
 
 const TEXT_COLOR = '#1d2320';
 const SECONDARY_COLOR = '#545c55';

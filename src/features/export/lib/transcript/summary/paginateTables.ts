@@ -1,19 +1,19 @@
 import {
   type Cell,
   CELL_PADDING_PX,
+  FACT_PADDING_PX,
   getHeaderRow,
   hasHeaderRow,
+  LEAD_GAP_PX,
   PAGE_WIDTH_PX,
   type Paragraph,
   type Table,
+  TABLE_GAP_PX,
   TEXT_STYLES,
 } from './layout';
 
 /** A Letter page has 1,056; the difference absorbs an underestimated line or two. */
 const PAGE_HEIGHT_PX = 1020;
-export const TABLE_GAP_PX = 26;
-export const LEAD_GAP_PX = 6;
-export const FACT_PADDING_PX = 2;
 
 /** In em, slightly above the averages of Arial and Roboto. */
 function estimateCharacterWidth(character: string): number {

@@ -2,14 +2,16 @@ import {
   ACCENT_COLOR,
   type Cell,
   CELL_PADDING_PX,
+  FACT_PADDING_PX,
   getHeaderRow,
   hasHeaderRow,
+  LEAD_GAP_PX,
   PAGE_WIDTH_PX,
   type Paragraph,
   type Table,
+  TABLE_GAP_PX,
   TEXT_STYLES,
 } from './layout';
-import { FACT_PADDING_PX, LEAD_GAP_PX, TABLE_GAP_PX } from './paginateTables';
 
 const TEXT_RULES = Object.entries(TEXT_STYLES).map(
   ([name, { color, fontSize, isBold, lineHeight, paddingTop }]) =>
