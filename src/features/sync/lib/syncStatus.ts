@@ -1,5 +1,6 @@
 import type { Settings } from '@/entities/settings/model';
 import { type CalendarDate, toCalendarDate } from '@/shared/lib/calendarDate';
+import { formatCount } from '@/shared/lib/formatCount';
 import { formatNearDate } from '@/shared/lib/formatDate';
 import type { SyncStore } from '@/shared/services/syncStore';
 import type { Tone } from '@/shared/theme/tones';
@@ -36,15 +37,26 @@ export function formatSyncTime(timeMs: number, today: CalendarDate): string {
     : formatNearDate(date, today);
 }
 
+/** "Up to date" would invite the user to erase the only phone that has the files. */
+function getIncompleteStatus(missingCertificateCount: number): SyncStatus {
+  const label = `${formatCount(missingCertificateCount, 'certificate')} missing`;
+  const detail = 'Your licenses and CE records are synced, but not all of their certificates.';
+  return { ...STATE_STYLES.pending, label, summary: label, detail };
+}
+
 export function getSyncStatus(
   {
     lastSyncAt,
+    missingCertificateCount,
     syncProblem,
     syncState,
-  }: Pick<Settings, 'lastSyncAt' | 'syncProblem' | 'syncState'>,
+  }: Pick<Settings, 'lastSyncAt' | 'missingCertificateCount' | 'syncProblem' | 'syncState'>,
   storeKind: SyncStore['kind'],
   today: CalendarDate,
 ): SyncStatus {
+  if (syncState === 'upToDate' && missingCertificateCount > 0) {
+    return getIncompleteStatus(missingCertificateCount);
+  }
   const style = STATE_STYLES[syncState];
   const problemMessage = syncProblem && getProblemMessage(syncProblem, storeKind);
   const details: Record<Settings['syncState'], string> = {

@@ -9,5 +9,10 @@ export function useSyncStatus(): SyncStatus {
   const syncState = useSetting('syncState');
   const syncProblem = useSetting('syncProblem');
   const lastSyncAt = useSetting('lastSyncAt');
-  return getSyncStatus({ syncState, syncProblem, lastSyncAt }, kind, useToday());
+  const missingCertificateCount = useSetting('missingCertificateCount');
+  return getSyncStatus(
+    { syncState, syncProblem, lastSyncAt, missingCertificateCount },
+    kind,
+    useToday(),
+  );
 }

@@ -5,7 +5,7 @@ const MAX_LISTED_ROW_COUNT = 8;
 export const OMISSION_LABELS = {
   damaged: 'File is damaged',
   locked: 'Locked with a password',
-  missingFile: 'Not on this device yet',
+  missingFile: 'Not on this phone yet',
 };
 
 export type OmissionReason = keyof typeof OMISSION_LABELS;

@@ -98,7 +98,7 @@ it('names locked, damaged and unsynced files in the result and in the transcript
   ]);
   expect(await readPageTexts(runtime.services.documentReader, file.uri)).toEqual([
     expect.stringMatching(
-      /3 could not be attached \(rows 1, 2, 3\).*Locked with a password.*File is damaged.*Not on this device yet/,
+      /3 could not be attached \(rows 1, 2, 3\).*Locked with a password.*File is damaged.*Not on this phone yet/,
     ),
   ]);
 });
