@@ -17,7 +17,7 @@ for (const [billing, expectedMessage] of [
   ['cancelled', 'Purchase canceled. You weren’t charged.'],
   ['refused', 'The store declined this purchase.'],
   ['pending', 'You don’t need to buy again.'],
-]) {
+] as const) {
   test(`a ${billing} purchase stays on the Paywall and says why`, async ({ page }) => {
     await openApp(page, { route: '/paywall', billing });
 
