@@ -50,7 +50,13 @@ export function fromEpochDay(epochDay: number): CalendarDate {
 
 /** Rejects well-formed strings that name no day, such as `2027-02-30`. */
 export function isCalendarDate(text: string): boolean {
-  return CALENDAR_DATE_PATTERN.test(text) && fromEpochDay(toEpochDay(text)) === text;
+  if (!CALENDAR_DATE_PATTERN.test(text)) {
+    return false;
+  }
+  const { year, month, day } = getDateParts(text);
+  const isInMonth = day >= 1 && Date.UTC(year, month - 1, day) < Date.UTC(year, month, 1);
+  // `Date.UTC` reads a year below 100 as one in the 1900s.
+  return year >= 100 && month >= 1 && month <= 12 && isInMonth;
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
