@@ -11,6 +11,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { useTodayRollover } from '@/shared/runtime/useTodayRollover';
+import { DoubleTapGuard } from '@/shared/ui/DoubleTapGuard';
 import { FailureScreen } from '@/shared/ui/screens/FailureScreen';
 import { ToastHost } from '@/shared/ui/toast/ToastHost';
 
@@ -47,6 +48,7 @@ export default function RootLayout() {
           </Stack>
         </ThemeProvider>
         <ToastHost />
+        <DoubleTapGuard />
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -1,7 +1,7 @@
 import { useLaunchIntents } from '@/features/shortcuts/lib/useLaunchIntents';
 import type { TabDefinition } from '@/shared/services/nativeControls';
 import { useServices } from '@/shared/services/ServicesContext';
-import { DoubleTapGuard } from '@/shared/ui/screens/DoubleTapGuard';
+import { useDoubleTapGuardOnFocus } from '@/shared/ui/DoubleTapGuard';
 
 const TABS: TabDefinition[] = [
   { name: 'index', label: 'Dashboard', sfSymbol: 'chart.pie', materialSymbol: 'donut_large' },
@@ -13,10 +13,6 @@ const TABS: TabDefinition[] = [
 export default function TabsLayout() {
   const { TabNavigator } = useServices().nativeControls;
   useLaunchIntents();
-  return (
-    <>
-      <TabNavigator tabs={TABS} />
-      <DoubleTapGuard />
-    </>
-  );
+  useDoubleTapGuardOnFocus();
+  return <TabNavigator tabs={TABS} />;
 }

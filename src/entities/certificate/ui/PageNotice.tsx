@@ -35,7 +35,7 @@ export function FileStatusNotice({ status }: { status: 'loading' | 'missing' }) 
   ) : (
     <PageNotice
       icon="cloudDownload"
-      message="This certificate isn’t on this phone yet. It will appear after the next sync."
+      message="This certificate isn’t on this phone yet. Sync to get it, or attach the file again."
     />
   );
 }

@@ -9,6 +9,8 @@ import { RingArc } from './RingArc';
 import { createRingGeometry, getArcLength, type RingGeometry, toDegrees } from './ringGeometry';
 
 const TRACK_OPACITY = 0.2;
+/** The tick marks the end of the arc's round cap, so in a cycle's first days an empty ring would look behind. */
+const MIN_PACE_FRACTION = 0.02;
 
 interface ProgressRingProps {
   /** Earned divided by required. `null` means that no hours are required. */
@@ -46,7 +48,7 @@ export function ProgressRing({
           <Circle cx={center} cy={center - radius} r={strokeWidth / 4} fill={color} />
         )}
         {fraction !== null && <RingArc geometry={geometry} fraction={fraction} color={color} />}
-        {isIncomplete && paceFraction !== null && paceFraction > 0 && (
+        {isIncomplete && paceFraction !== null && paceFraction >= MIN_PACE_FRACTION && (
           <PaceTick geometry={geometry} fraction={paceFraction} color={colors.text} />
         )}
       </Svg>

@@ -4,9 +4,9 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useDoubleTapGuardOnFocus } from '../DoubleTapGuard';
 import { ToastOutlet } from '../toast/ToastOutlet';
 import { BackInterceptor } from './BackInterceptor';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { ScreenBodyContext, useIsScrolled } from './ScreenBodyContext';
 import { ScreenFrame } from './ScreenFrame';
 import { ScreenScrollView } from './ScreenScrollView';
@@ -31,6 +31,7 @@ export function StackScreen({
 }: StackScreenProps) {
   const insets = useSafeAreaInsets();
   const [isScrolled, onScroll] = useIsScrolled();
+  useDoubleTapGuardOnFocus();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const footerHeight = footer ? measuredFooterHeight : 0;
   // The keyboard covers the home bar, so pinned content rises by that much less.
@@ -64,7 +65,6 @@ export function StackScreen({
         <ToastOutlet />
       </KeyboardStickyView>
       {headerProps.onBack && <BackInterceptor onBack={headerProps.onBack} />}
-      <DoubleTapGuard />
     </ScreenFrame>
   );
 }

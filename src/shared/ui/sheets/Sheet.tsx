@@ -1,10 +1,12 @@
 import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { guardAgainstDoubleTap } from '../DoubleTapGuard';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
@@ -22,12 +24,14 @@ interface SheetProps {
 
 export function Sheet({ isVisible, ...contentProps }: SheetProps) {
   // A modal would cover the screen that a notification or a shortcut opens above this one.
-  const isFocused = useIsFocused();
+  const isShown = useIsFocused() && isVisible;
+  // The cleanup runs when the sheet closes and reveals the screen under it.
+  useEffect(() => (isShown ? guardAgainstDoubleTap : undefined), [isShown]);
 
   return (
     <Modal
       aria-label={contentProps.title}
-      visible={isVisible && isFocused}
+      visible={isShown}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -78,7 +82,7 @@ function SheetContent({
           <ScrollView keyboardShouldPersistTaps="handled">
             <View style={styles.content}>{children}</View>
           </ScrollView>
-          {footer && <View style={styles.content}>{footer}</View>}
+          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </>
@@ -114,6 +118,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingBottom: theme.spacing.sm,
   },
   title: { flex: 1 },
+  footer: { paddingTop: theme.spacing.md },
   content: {
     gap: theme.spacing.md,
     paddingHorizontal: theme.spacing.lg,

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import { matchCredential } from '@/entities/activity/lib/matching';
 import type { LinkedActivity } from '@/entities/activity/model';
 import { deleteLink, saveLink } from '@/entities/activity/service';
@@ -26,7 +28,17 @@ export function LinkSections({ activity }: { activity: LinkedActivity }) {
     <>
       <Section title="Counts toward">
         {activity.links.length === 0 ? (
-          <Banner message="This activity is saved, but it doesn’t count toward a license yet." />
+          <Banner
+            message="This activity is saved, but it doesn’t count toward a license yet."
+            action={
+              credentials.length === 0
+                ? {
+                    label: 'Add a license',
+                    onPress: () => router.navigate('/credentials/templates'),
+                  }
+                : undefined
+            }
+          />
         ) : (
           <CollapsedList>
             {credentials.flatMap((credential) =>
