@@ -15,7 +15,8 @@ import { type ImportChoices, interpretTable } from '../lib/interpretTable';
 import type { PickedTable } from '../lib/pickCsvTable';
 import { planImport } from '../lib/planImport';
 import { ColumnSection } from './ColumnSection';
-import { ImportButtons } from './ImportButtons';
+import { FreeLimitBanner } from './FreeLimitBanner';
+import { ImportButton } from './ImportButton';
 import { CeuQuestion, DateOrderQuestion } from './ImportQuestions';
 import { PreviewSection } from './PreviewSection';
 import { RejectedRowsSection } from './RejectedRowsSection';
@@ -41,13 +42,7 @@ export function ImportForm({
   return (
     <StackScreen
       title="Import a spreadsheet"
-      footer={
-        <ImportButtons
-          plan={plan}
-          hasUnmappedField={unmappedFields.length > 0}
-          storedActivityCount={storedRecords.activities.length}
-        />
-      }
+      footer={<ImportButton plan={plan} hasUnmappedField={unmappedFields.length > 0} />}
     >
       <ActionList>
         <ListRow
@@ -77,6 +72,12 @@ export function ImportForm({
         <Banner
           tone="warning"
           message={`${formatCount(rows.rejectedRows.length, 'row')} can’t be imported. See why at the end of this page.`}
+        />
+      )}
+      {plan && (
+        <FreeLimitBanner
+          activities={plan.activities}
+          storedActivityCount={storedRecords.activities.length}
         />
       )}
       <ColumnSection

@@ -35,7 +35,25 @@ export function ReviewQueueScreen() {
     }
   }, [isShowingNewResult, store]);
 
-  if (entries.length === 0 && !isRunning) {
+  const summaryCard = summary !== null && (
+    <Card>
+      <ImportProgress summary={summary} />
+    </Card>
+  );
+
+  if (entries.length === 0 && isRunning) {
+    return (
+      <StackScreen title={TITLE}>
+        {summaryCard}
+        <StateView
+          illustration="reading"
+          title="Reading your certificates"
+          message="You can keep using the app. Results appear here as they’re ready."
+        />
+      </StackScreen>
+    );
+  }
+  if (entries.length === 0) {
     return (
       <StackScreen title={TITLE}>
         <StateView
@@ -58,20 +76,9 @@ export function ReviewQueueScreen() {
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         ListHeaderComponent={
           <View>
-            {summary !== null && (
-              <Card>
-                <ImportProgress summary={summary} />
-              </Card>
-            )}
+            {summaryCard}
             {!isRunning && reviewCount === 0 && (
               <StateView isCompact illustration="nothingToReview" title="Nothing to review" />
-            )}
-            {isRunning && entries.length === 0 && (
-              <StateView
-                illustration="reading"
-                title="Reading your certificates"
-                message="You can keep using the app. Results appear here as they’re ready."
-              />
             )}
           </View>
         }
