@@ -21,6 +21,10 @@
       * {
         scrollbar-width: none;
       }
+      /* A multiline input grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       #root {
         display: flex;
         height: 100%;

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Button, type ButtonProps } from './Button';
 import { Illustration, type IllustrationName } from './illustrations/Illustration';
 import { Text } from './Text';
+
+/** In a shorter window, a full-size illustration would push the action out of view. */
+const MIN_FULL_SIZE_HEIGHT = 600;
 
 type StateAction = Pick<ButtonProps, 'icon' | 'isBusy' | 'label' | 'onPress'>;
 
@@ -30,9 +33,12 @@ export function StateView({
   secondaryAction,
   title,
 }: StateViewProps) {
+  const { fontScale, height } = useWindowDimensions();
+  const isFullSize = !isCompact && height / fontScale >= MIN_FULL_SIZE_HEIGHT;
+
   return (
     <View style={styles.container}>
-      <Illustration name={illustration} width={isCompact ? 148 : 232} />
+      <Illustration name={illustration} width={isFullSize ? 232 : 148} />
       <View style={styles.group}>
         <Text role="heading" variant={isCompact ? 'section' : 'headline'} align="center">
           {title}

@@ -14,6 +14,7 @@ import { ScreenList } from '@/shared/ui/screens/ScreenList';
 import { StackScreen } from '@/shared/ui/screens/StackScreen';
 import { SectionHeader } from '@/shared/ui/Section';
 import { StateView } from '@/shared/ui/StateView';
+import { useIsLargeText } from '@/shared/ui/useIsLargeText';
 
 import { formatCycleLength } from '../lib/cycles';
 
@@ -61,6 +62,7 @@ function PickerItemView({ item }: { item: PickerItem }) {
 }
 
 export function TemplatePickerScreen() {
+  const isLargeText = useIsLargeText();
   const [query, setQuery] = useState('');
   const items = getPickerItems(query);
 
@@ -70,7 +72,7 @@ export function TemplatePickerScreen() {
       isScrollable={items.length === 0}
       toolbar={
         <SearchField
-          placeholder="Search, like “Florida RN”"
+          placeholder={isLargeText ? 'Search' : 'Search, like “Florida RN”'}
           accessibilityLabel="Search templates"
           query={query}
           onChangeQuery={setQuery}

@@ -6,10 +6,18 @@ import { Text } from '../Text';
 import { BareTextInput } from './BareTextInput';
 import { FieldContent, FieldFrame, type FieldProps, getFieldMessage } from './FieldFrame';
 
+const WRAPPING_PROPS = {
+  multiline: true,
+  scrollEnabled: false,
+  submitBehavior: 'blurAndSubmit',
+} as const;
+
 export interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, 'onBlur' | 'onFocus' | 'style'> {
   /** A unit after the value, such as "h". */
   suffix?: string;
+  /** Grows to show all of a long one-line value. */
+  isWrapping?: boolean;
   onBlur?: () => void;
   /** Accepts react-hook-form's `field.ref`, which focuses the first invalid field. */
   ref?: Ref<{ focus(): void }>;
@@ -18,6 +26,7 @@ export interface TextFieldProps
 export function TextField({
   error,
   hint,
+  isWrapping = false,
   label,
   onBlur,
   onFocus,
@@ -40,6 +49,7 @@ export function TextField({
               ref={inputRef}
               aria-label={label}
               accessibilityHint={getFieldMessage({ error, hint, warning })}
+              {...(isWrapping && WRAPPING_PROPS)}
               {...inputProps}
               onFocus={() => {
                 setIsFocused(true);

@@ -60,12 +60,14 @@ export function MainFields({ categorySources, control, review }: MainFieldsProps
   return (
     <>
       <FormTextField
+        isWrapping
         label="Title"
         placeholder="Course or event"
         autoCapitalize="words"
         {...getTextProps('title')}
       />
       <FormTextField
+        isWrapping
         label="Provider"
         placeholder="Who offered it"
         autoCapitalize="words"
