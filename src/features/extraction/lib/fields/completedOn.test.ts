@@ -86,6 +86,7 @@ describe('a completion date that needs review', () => {
       'The completion date is hard to read',
     ],
     ['© 2026 Alder\nCompleted: March 4', null, 'No completion date found'],
+    ['Certificate reprinted: August 13, 2026', null, 'No completion date found'],
     ['Start date: March 4, 2026', '2026-03-04', 'This may be the start date'],
     ['Completed: March 4, 2006', '2006-03-04', 'This date is unusually old'],
     [

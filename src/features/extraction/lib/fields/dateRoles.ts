@@ -28,7 +28,7 @@ const ROLE_CUES: [DateRole, RegExp][] = [
     'unrelated',
     compileTerms`
       exp(?:ir[a-z]*)?, renew[a-z]*, valid(?:ity)?, until, good (?:through|thru), due, deadline,
-      recertif[a-z]*, print(?:ed)?, generated, downloaded, retrieved, exported, version, rev,
+      recertif[a-z]*, (?:re-?)?print(?:ed)?, generated, downloaded, retrieved, exported, version, rev,
       revis(?:ed|ion), updated, reviewed, review date, release[ds]?, publi(?:shed|cation), launch(?:ed)?,
       birth(?:date)?, d\.?o\.?b, born, approval, approved(?: by(?: \w+){1,3})?(?: on| from| through)?(?=\W*$), aired(?: on)?(?=\W*$), effective,
       accredit(?:ed|ation) (?:through|period|term|from), available, terminat[a-z]*, enroll?(?:ed|ment),

@@ -45,6 +45,18 @@ describe('a page with a course, a date and hours', () => {
     );
   });
 
+  it.each([
+    ['Your score\t62%\nMinimum score\t70%', 'Says the course isn’t complete'],
+    ['Passing score: 80%\nYou scored 79.5%', 'Says the course isn’t complete'],
+    ['Attempts remaining\t2', 'Says the course isn’t complete'],
+    ['Passing score: 80%\nScore: 80%', null],
+    ['Score: 65%', null],
+  ])('with the test result %j has the reason %j', (text, expectedReason) => {
+    const rows = [...COURSE_ROWS, 'Jordan Reyes has completed the course.', ...text.split('\n')];
+
+    expect(extractFromRows(rows).completedOn.reason).toBe(expectedReason);
+  });
+
   it('may be no credit for attending when the holder was faculty', () => {
     expect(getDateReason('Jordan Reyes participated as a faculty member.')).toBe(
       'This may not be credit for attending',

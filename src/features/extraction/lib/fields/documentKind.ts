@@ -41,7 +41,10 @@ const OTHER_ROLE_CUE = compileTerms`
 const INCOMPLETE_CUE = compileTerms`
   (?:status|result)\W{1,3}(?:incomplete|in progress|failed|pending|not (?:passed|complete|started)),
   (?:has|have|did) not (?:yet )?(?:completed?|pass(?:ed)?|meet|met|attend(?:ed)?), (?:was|been) cancell?ed,
-  has (?:enrolled|registered|purchased|started|failed|withdrawn), will attend, try again`;
+  has (?:enrolled|registered|purchased|started|failed|withdrawn), will attend, try again, (?:attempts?|tries|retakes?) (?:remaining|left), remaining attempts`;
+const PASSING_PERCENT =
+  /\b(?:minimum|passing|required|pass)(?: \w+)? (?:score|grade|mark)\D{0,12}(\d{1,3})(?:\.\d+)? ?%/i;
+const EARNED_PERCENT = /\b(?:scored?|grade|result)\W{1,3}(?:of )?(\d{1,3})(?:\.\d+)? ?%/i;
 const STATUS_LABEL = compileExactTerms`(?:(?:course|completion|attendance|enrollment|registration) )?status`;
 const COMPLETE_STATUS = compileTerms`
   ^(?:completed?|pass(?:ed)?|attended|finished|done|earned|awarded|success[a-z]*|satisf[a-z]*|present|credit[a-z]*|certified|verified|valid|issued|reported|final)`;
@@ -69,9 +72,17 @@ const isOtherDocument = ({ text, lines }: Page) =>
   lines.some((line) => OTHER_DOCUMENT_HEADING.test(line.text)) ||
   lines.slice(0, HEADER_LINE_COUNT).some((line) => REMINDER_SUBJECT.test(line.text));
 
+/** A results page can show a failed test by its figures alone. */
+function hasFailingScore(text: string): boolean {
+  const passingMatch = PASSING_PERCENT.exec(text);
+  const earnedMatch = passingMatch && EARNED_PERCENT.exec(text.replace(passingMatch[0], ''));
+  return Number(earnedMatch?.[1]) < Number(passingMatch?.[1]);
+}
+
 /** Systems have many words for an unfinished course, so a status must be a known complete one. */
 const isIncomplete = (page: AnalyzedPage) =>
   INCOMPLETE_CUE.test(page.text) ||
+  hasFailingScore(page.text) ||
   page.labeledValues.some(
     (value) => STATUS_LABEL.test(value.label) && !COMPLETE_STATUS.test(getSpanText(page, value)),
   );
