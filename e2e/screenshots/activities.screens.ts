@@ -15,6 +15,8 @@ import { deleteStoredPhotos } from '../support/export';
 async function openSampleActivity(page: Page, title: string) {
   await openApp(page, { route: '/activities', scenario: 'sample', camera: 'denied' });
   await page.getByRole('searchbox').fill(title);
+  // The search replaces the list, which would cancel a press. One month is left after it.
+  await expect(page.getByRole('heading', { name: /\d{4}$/ })).toHaveCount(1);
   await getButton(page, title).click();
 }
 
