@@ -1,5 +1,6 @@
-import { Modal, View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { View } from 'react-native';
+import SpinnerOverlay from 'react-native-loading-spinner-overlay';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -11,11 +12,10 @@ interface BusyOverlayProps {
 
 /** A modal that blocks input. On iOS, hide it before presenting another modal or a share sheet. */
 export function BusyOverlay({ isVisible, message }: BusyOverlayProps) {
-  if (!isVisible) {
-    return null;
-  }
+  const { theme } = useUnistyles();
   return (
-    <Modal aria-label={message} transparent statusBarTranslucent navigationBarTranslucent>
+    // Without `spinnerKey`, each render remounts the content and resets the screen reader's focus.
+    <SpinnerOverlay spinnerKey="busy" visible={isVisible} overlayColor={theme.colors.scrim}>
       <View style={styles.container}>
         <View accessible role="alert" aria-label={message} aria-live="polite" style={styles.panel}>
           <Spinner size="large" />
@@ -24,7 +24,7 @@ export function BusyOverlay({ isVisible, message }: BusyOverlayProps) {
           </Text>
         </View>
       </View>
-    </Modal>
+    </SpinnerOverlay>
   );
 }
 
@@ -34,7 +34,6 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     justifyContent: 'center',
     padding: theme.spacing.xxl,
-    backgroundColor: theme.colors.scrim,
   },
   panel: {
     gap: theme.spacing.lg,
