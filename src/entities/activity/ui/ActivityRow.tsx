@@ -37,7 +37,7 @@ export function ActivityRow({ activity, hours, omitsYear = false, subtitle }: Ac
       subtitle={subtitle}
       leading={<CertificateThumbnail certificateId={certificateId} />}
       trailing={
-        <View style={styles.hours}>
+        <View style={!isLargeText && styles.hours}>
           <Text variant="bodyStrong">{formatHours(hours ?? activity.hours)}</Text>
           {hours !== undefined && hours < activity.hours && (
             <Text variant="caption" tone="secondary">

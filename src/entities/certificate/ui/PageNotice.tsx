@@ -4,11 +4,13 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon, type IconName } from '@/shared/ui/Icon';
 import { Spinner } from '@/shared/ui/Spinner';
 import { MAX_BAR_FONT_SCALE, Text } from '@/shared/ui/Text';
+import { useIsLargeText } from '@/shared/ui/useIsLargeText';
 
 function PageNotice({ icon, message }: { icon: IconName; message: string }) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.notice}>
-      <Icon name={icon} size={28} tone="secondary" />
+      {!isLargeText && <Icon name={icon} size={28} tone="secondary" />}
       <Text
         variant="callout"
         tone="secondary"

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 
-import { Text } from '../Text';
+import { MAX_BAR_FONT_SCALE, Text } from '../Text';
 import { TextButton } from '../TextButton';
 import { runToastAction, type Toast, toastStore } from './toastStore';
 
@@ -15,7 +15,12 @@ export function ToastView() {
 function ToastContent({ toast }: { toast: Toast }) {
   return (
     <View role="status" style={styles.toast}>
-      <Text variant="callout" tone="onToast" style={styles.message}>
+      <Text
+        variant="callout"
+        tone="onToast"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.message}
+      >
         {toast.message}
       </Text>
       {toast.action && (

@@ -27,7 +27,7 @@ export function ActivitySummary({ activity }: { activity: Activity }) {
           {formatHours(hours)}
         </Text>
         <Text variant="callout" tone="secondary" style={styles.date}>
-          Completed {formatDate(completedOn)}
+          {`Completed ${formatDate(completedOn)}`}
         </Text>
       </View>
       <View style={styles.badges}>

@@ -27,7 +27,7 @@ export function ProgressSummary({ progress }: { progress: Progress }) {
     <View style={styles.summary}>
       <CredentialRing progress={progress} size={isLargeText ? EMPTY_RING_SIZE : RING_SIZE}>
         {requiredHours === 0 ? (
-          <Icon name="calendar" size={44} tone={getProgressTone(progress)} />
+          !isLargeText && <Icon name="calendar" size={44} tone={getProgressTone(progress)} />
         ) : (
           <Text variant={figure.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}>{figure}</Text>
         )}

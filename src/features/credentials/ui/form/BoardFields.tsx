@@ -21,7 +21,7 @@ export function BoardFields() {
       summary={board || 'Optional'}
       hasError={FIELD_NAMES.some((name) => errors[name])}
     >
-      <ControlledTextField name="board" label="Issuing board" autoCapitalize="words" />
+      <ControlledTextField isWrapping name="board" label="Issuing board" autoCapitalize="words" />
       <ControlledTextField name="region" label="State or region" autoCapitalize="words" />
       <ControlledDateField isOptional name="issueDate" label="Issued on" maximumDate={today} />
       <ControlledTextField name="verifyUrl" {...VERIFY_URL_FIELD_PROPS} />

@@ -29,7 +29,7 @@ export function CredentialForm({
 }: CredentialFormProps) {
   return (
     <FormScreen {...screenProps} schema={createCredentialSchema(neighbors)}>
-      <ControlledTextField name="name" label="Name" autoCapitalize="words" />
+      <ControlledTextField isWrapping name="name" label="Name" autoCapitalize="words" />
       {neighbors.previousCycle && (
         <FormNote text="The dates and hours below are those of the latest cycle." />
       )}
