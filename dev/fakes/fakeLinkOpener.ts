@@ -1,6 +1,6 @@
 import type { LinkOpener } from '@/shared/services/linkOpener';
 
-export const APP_SETTINGS_URL = 'app-settings:';
+const APP_SETTINGS_URL = 'app-settings:';
 
 export interface FakeLinkOpener extends LinkOpener {
   /** `openAppSettings` records `APP_SETTINGS_URL`. */

@@ -17,7 +17,7 @@ import { createActivityDraft } from './factories';
 import { loadExportContent } from './loadExportContent';
 
 /** `source` is a path in dev/certificates, or the bytes of a file. */
-export async function addActivityWithFile(
+export async function addActivityWithDocument(
   runtime: Runtime,
   source: string | Uint8Array,
   overrides?: Partial<ActivityDraft>,

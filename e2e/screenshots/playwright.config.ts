@@ -1,10 +1,13 @@
 import { defineConfig } from '@playwright/test';
 
+import { getLaunchOptions } from '../../dev/node/chromium';
 import { baseConfig } from '../support/baseConfig';
 
 export default defineConfig(baseConfig, {
   testMatch: '*.screens.ts',
   timeout: 300_000,
+  // The headless shell's hinting rounds each glyph's width, which a phone does not.
+  use: { launchOptions: getLaunchOptions(['--font-render-hinting=none']) },
   projects: [
     { name: 'light', use: { colorScheme: 'light' } },
     { name: 'dark', use: { colorScheme: 'dark' } },

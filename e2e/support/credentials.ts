@@ -23,7 +23,11 @@ export async function openSampleCredential(page: Page, name: string, today = DEF
 /** Starts on the Dashboard and ends on the prefilled form. */
 export async function openTemplateForm(page: Page, query: string, templateName: string) {
   await getButton(page, /^Add (your first|a) license$/).click();
+  const firstRow = getButton(page, 'Alabama Registered Nurse');
+  await expect(firstRow).toBeVisible();
   await page.getByRole('searchbox', { name: 'Search templates' }).fill(query);
+  // The search replaces the list, which would cancel a press.
+  await expect(firstRow).toBeHidden();
   await page.getByRole('button', { name: templateName }).click();
 }
 

@@ -9,7 +9,7 @@ import { requestImportWork } from './importWorker';
 
 const MAX_BATCH_FILE_COUNT = 500;
 
-export class BatchLimitError extends ExpectedError<'tooManyFiles'> {
+class BatchLimitError extends ExpectedError<'tooManyFiles'> {
   constructor(fileCount: number) {
     super(
       'tooManyFiles',

@@ -17,7 +17,7 @@ import {
 import { describeReminder } from './reminderText';
 
 /** iOS keeps only 64 pending notifications, and not necessarily the soonest. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 export const REMINDER_HOUR = 9;
 
 export interface ReminderInput {

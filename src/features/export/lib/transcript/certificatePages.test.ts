@@ -11,7 +11,7 @@ import {
   readPageTexts,
 } from '@dev/testing/pdfInspection';
 import { addCredential, createTestRuntime } from '@dev/testing/testRuntime';
-import { addActivityWithFile, exportTestTranscript } from '@dev/testing/transcripts';
+import { addActivityWithDocument, exportTestTranscript } from '@dev/testing/transcripts';
 
 const LONG_EDGE_PX = 800;
 const FOOTER_HEIGHT_PT = 40;
@@ -31,7 +31,7 @@ async function exportCertificate(source: string | Uint8Array) {
     return fileStore.cache.getUri('summary.pdf');
   };
   const links = createLinks(addCredential(runtime, floridaCredential));
-  const certificate = await addActivityWithFile(runtime, source, { links });
+  const certificate = await addActivityWithDocument(runtime, source, { links });
   const { file } = await exportTestTranscript(runtime);
 
   async function renderOriginal({ localPath, mime }: Certificate) {

@@ -3,7 +3,7 @@ import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { createLinks, floridaCredential, texasCredential } from '@dev/testing/factories';
 import { readPageTexts } from '@dev/testing/pdfInspection';
 import { addActivity, addCredential, createTestRuntime, grantPro } from '@dev/testing/testRuntime';
-import { addActivityWithFile, exportTestTranscript } from '@dev/testing/transcripts';
+import { addActivityWithDocument, exportTestTranscript } from '@dev/testing/transcripts';
 
 async function createFloridaRuntime() {
   const runtime = await createTestRuntime();
@@ -23,9 +23,9 @@ describe('a 3-page PDF, a JPEG, a HEIC photo and a manual entry', () => {
       completedOn: `2026-06-0${day}`,
       links,
     });
-    await addActivityWithFile(runtime, 'acceptance/three-pages.pdf', createFields('Sepsis', 1));
-    await addActivityWithFile(runtime, 'photo-exif-orientation.jpg', createFields('Falls', 2));
-    await addActivityWithFile(runtime, 'export/photo.heic', createFields('A1c ≥ 7', 3));
+    await addActivityWithDocument(runtime, 'acceptance/three-pages.pdf', createFields('Sepsis', 1));
+    await addActivityWithDocument(runtime, 'photo-exif-orientation.jpg', createFields('Falls', 2));
+    await addActivityWithDocument(runtime, 'export/photo.heic', createFields('A1c ≥ 7', 3));
     addActivity(runtime, {
       ...createFields('<b>x</b> & y', 4),
       notes: 'Private note',
@@ -69,8 +69,8 @@ describe('a 3-page PDF, a JPEG, a HEIC photo and a manual entry', () => {
 
 it('embeds a file that two activities use once', async () => {
   const { links, runtime } = await createFloridaRuntime();
-  await addActivityWithFile(runtime, 'acceptance/clean-1.pdf', { links });
-  await addActivityWithFile(runtime, 'acceptance/clean-1.pdf', { links });
+  await addActivityWithDocument(runtime, 'acceptance/clean-1.pdf', { links });
+  await addActivityWithDocument(runtime, 'acceptance/clean-1.pdf', { links });
 
   const { file } = await exportTestTranscript(runtime);
 
@@ -83,7 +83,7 @@ it('embeds a file that two activities use once', async () => {
 it('names locked, damaged and unsynced files in the result and in the transcript', async () => {
   const { links, runtime } = await createFloridaRuntime();
   const addFile = (source: string | Uint8Array, completedOn: string) =>
-    addActivityWithFile(runtime, source, { completedOn, links });
+    addActivityWithDocument(runtime, source, { completedOn, links });
   await addFile('counseling-user-password.pdf', '2026-06-01');
   await addFile(new TextEncoder().encode('%PDF-1.7\n1 0 obj'), '2026-06-02');
   const unsynced = await addFile('acceptance/clean-1.pdf', '2026-06-03');
@@ -126,7 +126,7 @@ it('repeats the table header on every page without relying on the print engine',
 
 it('cites the right page when the summary prints longer than estimated', async () => {
   const { links, runtime } = await createFloridaRuntime();
-  await addActivityWithFile(runtime, 'acceptance/clean-1.pdf', { links });
+  await addActivityWithDocument(runtime, 'acceptance/clean-1.pdf', { links });
   const { pdfPrinter, documentReader } = runtime.services;
   const { printHtml } = pdfPrinter;
   pdfPrinter.printHtml = (html) =>
@@ -144,7 +144,7 @@ it('cites the right page when the summary prints longer than estimated', async (
 it('reports progress and stops at the next certificate when cancelled', async () => {
   const { links, runtime } = await createFloridaRuntime();
   for (const number of [1, 2, 3]) {
-    await addActivityWithFile(runtime, `acceptance/clean-${number}.pdf`, { links });
+    await addActivityWithDocument(runtime, `acceptance/clean-${number}.pdf`, { links });
   }
   const writeSpy = vi.spyOn(runtime.services.fileStore.cache, 'writeFile');
   const controller = new AbortController();
