@@ -50,6 +50,7 @@ export function simulateTextSize(textSize: TextSize): void {
 
   function applyFontScale() {
     observer.disconnect();
+    document.documentElement.toggleAttribute('data-large-text', textSize.getFontScale() !== 1);
     scaleText(textSize.getFontScale());
     if (textSize.getFontScale() !== 1) {
       observer.observe(document, { attributeFilter: ['class'], childList: true, subtree: true });

@@ -68,6 +68,12 @@
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
         content-visibility: hidden;
+
+        /* Once the text size simulation has read its styles, a skipped subtree measures as empty. */
+        :root[data-large-text] & {
+          content-visibility: visible;
+          visibility: hidden;
+        }
       }
       [data-scaled-text] {
         font-size: var(--scaled-font-size) !important;
