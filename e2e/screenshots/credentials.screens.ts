@@ -1,4 +1,13 @@
-import { captureScreen, getButton, openApp, pickDate, reloadApp, setToday, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  getButton,
+  openApp,
+  pickDate,
+  reloadApp,
+  setToday,
+  test,
+} from '../support';
 import {
   MOCK_LOOKUP_URL,
   mockLookupPage,
@@ -126,6 +135,9 @@ test('renewal after a short cycle', async ({ page }) => {
   await getButton(page, 'Renew cycle').click();
   await getButton(page, /^Renew$/).click();
   await captureScreen(page, 'credential-renewed-short');
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, '8 h short last cycle')).toBeVisible();
+  await captureScreen(page, 'dashboard-renewed-short');
 });
 
 test('renewal of a cycle that has not started', async ({ page }) => {

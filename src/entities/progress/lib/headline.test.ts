@@ -151,8 +151,8 @@ describe('getHeadline', () => {
 
 describe('after a renewal', () => {
   it.each([
-    ['2027-05-01', 18, 'Last cycle ended 6 h short'],
-    ['2027-07-29', 18, 'Last cycle ended 6 h short'],
+    ['2027-05-01', 18, '6 h short last cycle'],
+    ['2027-07-29', 18, '6 h short last cycle'],
     ['2027-07-30', 18, 'All on track'],
     ['2027-05-01', 24, 'All on track'],
   ])('on %s, with %d of 24 h in the previous cycle, reads "%s"', (today, hours, expectedTitle) => {

@@ -150,7 +150,7 @@ function createShortPreviousCycleHeadline(progress: Progress): Headline | null {
     createHeadline(progress, {
       kind: 'shortPreviousCycle',
       tone: 'warning',
-      title: `Last cycle ended ${formatHours(shortPreviousCycle.deficitHours)} short`,
+      title: `${formatHours(shortPreviousCycle.deficitHours)} short last cycle`,
       detail: DEFICIT_ADVICE,
     })
   );

@@ -59,7 +59,7 @@ export function TextField({
                 setIsFocused(false);
                 onBlur?.();
               }}
-              style={inputProps.multiline && styles.multiline}
+              style={[inputProps.multiline && styles.multiline, isWrapping && styles.wrapping]}
             />
             {suffix !== undefined && <Text tone="secondary">{suffix}</Text>}
           </View>
@@ -72,5 +72,6 @@ export function TextField({
 const styles = StyleSheet.create((theme) => ({
   target: { flex: 1, flexDirection: 'row' },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.xs },
+  wrapping: { paddingVertical: 3 },
   multiline: { minHeight: 66, paddingTop: theme.spacing.xxs, textAlignVertical: 'top' },
 }));
