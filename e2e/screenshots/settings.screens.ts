@@ -65,6 +65,15 @@ test('sync states', async ({ page }) => {
   await captureScreen(page, 'settings-delete');
 });
 
+test('a sync in progress', async ({ page }) => {
+  await openApp(page, { route: '/settings/sync', scenario: 'sample' });
+  // A sync hashes its snapshot, so a digest that never resolves keeps it running.
+  await page.evaluate(() => void (crypto.subtle.digest = () => new Promise(() => undefined)));
+  await page.getByRole('switch', { name: 'Sync with iCloud' }).click();
+  await expect(page.getByRole('heading', { name: /^Syncing/ })).toBeVisible();
+  await captureScreen(page, 'sync-running');
+});
+
 test('backup and restore', async ({ page }) => {
   await openApp(page, { route: '/settings/backup', scenario: 'sample' });
   await captureScreen(page, 'backup');
