@@ -52,16 +52,23 @@ export const createOcrContent = (ocrLines: TextLine[]): PageContent => ({
   ocrLines,
 });
 
+/** Extracts the first page without yielding. */
+export function extractFromContent(content: PageContent, context: Partial<ExtractionContext> = {}) {
+  const steps = extractPageFields(content, 0, { ...EXTRACTION_CONTEXT, ...context });
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
+}
+
 /** Extracts from a text layer that holds `rows`. */
-export const extractFromRows = (rows: string[], context: Partial<ExtractionContext> = {}) =>
-  extractPageFields(createLayerContent(createTextLines(rows)), 0, {
-    ...EXTRACTION_CONTEXT,
-    ...context,
-  });
+export const extractFromRows = (rows: string[], context?: Partial<ExtractionContext>) =>
+  extractFromContent(createLayerContent(createTextLines(rows)), context);
 
 /** Extracts from an OCR result that holds `rows`. */
 export const extractFromOcrRows = (rows: string[], confidence: number) =>
-  extractPageFields(createOcrContent(createTextLines(rows, confidence)), 0, EXTRACTION_CONTEXT);
+  extractFromContent(createOcrContent(createTextLines(rows, confidence)));
 
 /** A field passes exactly when its `reason` is null. */
 export const summarizeField = <Value>({

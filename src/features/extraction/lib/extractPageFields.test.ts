@@ -7,13 +7,13 @@ import { isActivityHoursInRange, sumHours } from '@/shared/lib/hours';
 import {
   createLayerContent,
   createTextLines,
+  extractFromContent,
   extractFromOcrRows,
   extractFromRows,
   EXTRACTION_CONTEXT,
 } from '@dev/testing/pageContent';
 
 import { isEveryFieldPassing } from './combineFields';
-import { extractPageFields } from './extractPageFields';
 import { limitField } from './scoring';
 
 const ROWS = [
@@ -84,7 +84,7 @@ describe('extractPageFields', () => {
     const lines = createTextLines(ROWS);
     fc.assert(
       fc.property(fc.shuffledSubarray(lines, { minLength: lines.length }), (shuffledLines) => {
-        expect(extractPageFields(createLayerContent(shuffledLines), 0, EXTRACTION_CONTEXT)).toEqual(
+        expect(extractFromContent(createLayerContent(shuffledLines))).toEqual(
           extractFromRows(ROWS),
         );
       }),

@@ -34,14 +34,17 @@ const createFieldsWithoutRecord = (
   categorySplit: [],
 });
 
-/** Reads the five fields from the positioned lines of one page. */
-export function extractPageFields(
+/** Reads the five fields from the positioned lines of one page. Each `yield` is a point for input to run. */
+export function* extractPageFields(
   content: PageContent,
   pageIndex: number,
   context: ExtractionContext,
-): StagedFields {
-  const page = analyzePage(buildPage(content, pageIndex));
+): Generator<void, StagedFields> {
+  const layout = buildPage(content, pageIndex);
+  yield;
+  const page = analyzePage(layout);
   const providerMentions = findProviderMentions(page);
+  yield;
   const title = chooseTitle(page, providerMentions);
   const knownProviders = indexKnownProviders(context.knownProviders);
   const provider = extractProvider(page, providerMentions, title, knownProviders);
@@ -51,12 +54,18 @@ export function extractPageFields(
   if (isCourseList(page)) {
     return createFieldsWithoutRecord(page, provider, 'Lists several courses');
   }
-  const hours = extractHours(page, findCreditMentions(page, title));
+  yield;
+  const creditMentions = findCreditMentions(page, title);
+  yield;
+  const hours = extractHours(page, creditMentions);
   return {
     title: title ? createField(page, title) : createMissingField('No title found'),
     provider,
     hours: hours.field,
-    completedOn: limitField(extractCompletedOn(page, context.today), findDocumentDoubts(page)),
+    completedOn: limitField(
+      extractCompletedOn(page, context.today),
+      findDocumentDoubts(page, content),
+    ),
     category: extractCategory(page, title, hours.topics),
     categorySplit: hours.topics?.categorySplit ?? [],
   };

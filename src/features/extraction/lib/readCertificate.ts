@@ -1,6 +1,6 @@
 import type { CertificateMime } from '@/entities/certificate/model';
 import { FIELD_NAMES, type StagedFields } from '@/entities/staged/lib/fields';
-import { yieldToEventLoop } from '@/shared/lib/yieldToEventLoop';
+import { runYielding, yieldToEventLoop } from '@/shared/lib/yieldToEventLoop';
 import type { PageText } from '@/shared/services/documentReader';
 import type { Services } from '@/shared/services/services';
 
@@ -72,13 +72,17 @@ export async function readCertificate(
   async function readWithOcr(layer: PageText, pageIndex: number, longEdgePx: number) {
     const { width, height, lines } = await recognizePage(services, file, pageIndex, longEdgePx);
     const content = { width, height, layerLines: layer.lines, ocrLines: lines };
-    return { width, height, fields: extractPageFields(content, pageIndex, context) };
+    return {
+      width,
+      height,
+      fields: await runYielding(extractPageFields(content, pageIndex, context)),
+    };
   }
 
   async function readPage(pageIndex: number, followsCertificate: boolean): Promise<StagedFields> {
     const layer = await readTextLayer(services, file, pageIndex);
     const content = { ...layer, layerLines: layer.lines, ocrLines: [] };
-    const layerFields = extractPageFields(content, pageIndex, context);
+    const layerFields = await runYielding(extractPageFields(content, pageIndex, context));
     if (!hasMissingField(layerFields) || (followsCertificate && !isSparse(layer.lines))) {
       return layerFields;
     }

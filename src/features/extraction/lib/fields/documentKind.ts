@@ -1,47 +1,37 @@
-import { getSpanText, type Line, type Page } from '../layout/page';
+import { getSpanText, type Page, type PageContent } from '../layout/page';
 import { type Evidence, includeIf } from '../scoring';
 import { ACTIVITY_NOUN } from '../vocabulary/labels';
 import { compileExactTerms, compileTerms, joinTerms } from '../vocabulary/terms';
 import type { AnalyzedPage } from './analyzePage';
-import { isTitleCase } from './titleText';
+import { isHolderBlank } from './blankHolder';
+import { hasProofOfCredit } from './proofOfCredit';
 
-/** Says that the holder took part. A noun such as "certificate" is in brochures and forms too. */
-const COMPLETION_STATEMENT = compileTerms`
-  certif(?:ies|y), verifies, acknowledges?, attest(?:s|ed), this certificate, completed, attended, participated, finished,
-  took part, passed, (?:awarded|earned|granted):? (?:to|by|for|\S*\d), (?:credits?|hours?|ceus?) (?:awarded|earned|granted),
-  ^(?:date )?(?:taken|viewed), (?:attendance|completion) (?:verified|confirmed),
-  (?:for|on|by) (?:\w+ )?(?:completing|attending|participating), (?:for|of|confirms) (?:\w+ ){0,2}(?:completion|attendance|participation) (?:of|at|in),
-  (?:completion|attendance) date, dates?(?:\(s\))? of (?:completion|attendance|participation)`;
-/** Makes a sentence an instruction, a promise or a denial. */
-const CONDITION = compileTerms`
-  must, will, should, (?:can|may|to) be, if, once, to (?:receive|earn|obtain|claim), (?:learners|participants|attendees|those) who,
-  not, no(?!\.), unable`;
-const RECORD_WORD = compileTerms`
-  certificate, transcript, completion, attendance, participation, (?:statement|record|documentation|verification|proof) of,
-  (?:c[lmnp]?e|pd[hu]|credit) (?:record|receipt|statement|verification)`;
-const NOT_A_RECORD_HEADING = /:|\d%|\b(?:requirements?|criteria|policy|instructions)\b/i;
-const MAX_SENTENCE_CASE_HEADING_WORD_COUNT = 4;
 const RECORD_KIND = joinTerms`
   completion, attendance, participation, achievement, accomplishment, credits?, training, learning, education, c[lmnp]?e`;
 const OTHER_DOCUMENT_HEADING = compileTerms`
-  ^(?:\S+ )?ticket$, ^(?:payment |sales |your )?receipt$, sign-in sheet$, evaluation form$, ^${ACTIVITY_NOUN} evaluation$, ^(?:sample|draft|preview)(?: certificate)?$,
+  ^(?:\S+ )?ticket$, ^(?:payment |sales |your )?receipt$, sign-in sheet$, ^(?:\S+ ){1,5}(?:request|application|reimbursement|roster|worksheet)(?: form)?$,
+  evaluation form$, ^${ACTIVITY_NOUN} evaluation$,
   ^certificate of (?!${RECORD_KIND}$)[a-z]+$`;
-/** Below the subject line of a message, a reminder is about keeping the certificate. */
-const REMINDER_SUBJECT = compileTerms`^(?:subject: )?reminder:`;
+const INVALIDATING_STAMP = compileExactTerms`(?:sample|specimen|draft|preview|void(?:ed)?|revoked|cancell?ed)(?: (?:certificate|only|copy))?`;
+/** A message can announce, withdraw or promise a certificate in any words, so none files itself. */
+const MESSAGE_HEADER = compileTerms`^(?:from|to):\s+[^@\n]{0,80}@\S+, ^(?:subject: )?reminder:`;
 const HEADER_LINE_COUNT = 6;
 const OTHER_DOCUMENT_CUE = compileTerms`
   (?:registration|order|enroll?ment|booking) (?:confirm(?:ation|ed)|receipt), (?:you are|you[’']re|is) (?:now )?(?:registered|enrolled) (?:for|in),
   thank you for (?:registering|your (?:order|purchase|registration)), invoice, amount (?:paid|due), subtotal, register (?:now|today|by),
   (?:is )?not a certificate, (?:certificates?|credits?|hours) will be (?:issued|awarded|e-?mailed|available) (?:after|upon|once|when|following),
-  will (?:receive|get) an? (?:\w+ )?certificate, you(?: are|[’']re) invited`;
+  will (?:receive|get) an? (?:\w+ )?certificate, you(?: are|[’']re) invited, we missed you, gift (?:certificate|card), voucher, at checkout,
+  please disregard, (?:issued|sent) (?:in error|by mistake), (?:is|been|have(?: \w+)?) (?:void(?:ed)?|revoked|rescinded|withdrawn), scholarship (?:award|recipient|winner), (?:full|free) tuition`;
 /** The holder taught or helped, which boards count differently or not at all. */
 const OTHER_ROLE_CUE = compileTerms`
-  for (?:serving|presenting|speaking|teaching|volunteering), served as, has taught, in appreciation,
+  for (?:serving|presenting|speaking|teaching|volunteering), served as, has taught, (?:authorized|approved|certified|qualified|qualifications) to (?:teach|instruct),
+  (?:volunteer|community|pro bono) (?:service|hours|work), in appreciation,
   (?<!(?:approved|accredited|recognized|registered) )as (?:an? |the )?(?:\w+ )?(?:faculty|instructor|speaker|presenter|moderator|panelist|preceptor|volunteer|exhibitor)`;
 const INCOMPLETE_CUE = compileTerms`
   (?:status|result)\W{1,3}(?:incomplete|in progress|failed|pending|not (?:passed|complete|started)),
   (?:has|have|did) not (?:yet )?(?:completed?|pass(?:ed)?|meet|met|attend(?:ed)?), (?:was|been) cancell?ed,
-  has (?:enrolled|registered|purchased|started|failed|withdrawn), will attend, try again, (?:attempts?|tries|retakes?) (?:remaining|left), remaining attempts`;
+  has (?:enrolled|registered|purchased|started|failed|withdrawn), will attend, try again, (?:attempts?|tries|retakes?) (?:remaining|left), remaining attempts,
+  (?:to|can) (?:issue|release|claim|receive|earn|unlock) your (?:\w+ )?(?:credits?|certificate|hours)`;
 const PASSING_PERCENT =
   /\b(?:minimum|passing|required|pass)(?: \w+)? (?:score|grade|mark)\D{0,12}(\d{1,3})(?:\.\d+)? ?%/i;
 const EARNED_PERCENT = /\b(?:scored?|grade|result)\W{1,3}(?:of )?(\d{1,3})(?:\.\d+)? ?%/i;
@@ -51,26 +41,19 @@ const COMPLETE_STATUS = compileTerms`
 
 const DOUBTS = {
   otherDocument: { score: 0.4, reason: 'This may not be a certificate' },
+  blankHolder: { score: 0.6, reason: 'Your name may be missing' },
   otherRole: { score: 0.6, reason: 'This may not be credit for attending' },
   incomplete: { score: 0.4, reason: 'Says the course isn’t complete' },
 } satisfies Record<string, Evidence>;
 
-const statesCompletion = (text: string) =>
-  text
-    .split(/\n|[.!?] /)
-    .some((sentence) => COMPLETION_STATEMENT.test(sentence) && !CONDITION.test(sentence));
-
-/** "Certificate of Attendance", unlike "Completion: 40%" or "Requirements for Completion". */
-const isRecordHeading = ({ text }: Line) =>
-  RECORD_WORD.test(text) &&
-  !NOT_A_RECORD_HEADING.test(text) &&
-  (isTitleCase(text) || text.split(' ').length <= MAX_SENTENCE_CASE_HEADING_WORD_COUNT);
+/** Tests the lines as read, because the layout omits a diagonal watermark. */
+const hasInvalidatingStamp = ({ layerLines, ocrLines }: PageContent) =>
+  [...layerLines, ...ocrLines].some(({ text }) => INVALIDATING_STAMP.test(text.trim()));
 
 const isOtherDocument = ({ text, lines }: Page) =>
-  !(statesCompletion(text) || lines.some(isRecordHeading)) ||
   OTHER_DOCUMENT_CUE.test(text) ||
   lines.some((line) => OTHER_DOCUMENT_HEADING.test(line.text)) ||
-  lines.slice(0, HEADER_LINE_COUNT).some((line) => REMINDER_SUBJECT.test(line.text));
+  lines.slice(0, HEADER_LINE_COUNT).some((line) => MESSAGE_HEADER.test(line.text));
 
 /** A results page can show a failed test by its figures alone. */
 function hasFailingScore(text: string): boolean {
@@ -88,9 +71,13 @@ const isIncomplete = (page: AnalyzedPage) =>
   );
 
 /** A receipt or a brochure names a course, hours and a date too, and proves no completion. */
-export const findDocumentDoubts = (page: AnalyzedPage): Evidence[] => [
-  ...includeIf(isOtherDocument(page), DOUBTS.otherDocument),
+export const findDocumentDoubts = (page: AnalyzedPage, content: PageContent): Evidence[] => [
   ...includeIf(isIncomplete(page), DOUBTS.incomplete),
+  ...includeIf(
+    !hasProofOfCredit(page) || isOtherDocument(page) || hasInvalidatingStamp(content),
+    DOUBTS.otherDocument,
+  ),
+  ...includeIf(isHolderBlank(page), DOUBTS.blankHolder),
   ...includeIf(OTHER_ROLE_CUE.test(page.text), DOUBTS.otherRole),
 ];
 

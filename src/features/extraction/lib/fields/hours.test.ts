@@ -103,6 +103,9 @@ describe('hours that need review', () => {
     ['Learning time: 2.00 - 2.50 h', 2, 'Lists a range of hours'],
     ['A 3-hour non-credit course', 3, 'Says it carries no credit'],
     ['3 semester credits', null, 'Lists academic credit, not hours'],
+    ['Credit hours: 3 (graduate semester)', 3, 'Lists academic credit, not hours'],
+    ['13.5 contact hours\nMark the days you attended.', 13.5, 'Check the hours you claimed'],
+    ['Duration: 1.5 hours\nThis is a promotional program.', 1.5, 'Says it carries no credit'],
     ['Day 1: 6 hours\nDay 2: 6 hours', 12, 'Added up from several lines'],
     [
       'Total 60-minute hours: 1.5\nTotal 50-minute hours: 1.8',

@@ -28,6 +28,7 @@ const DOUBTS = {
   assumedPoint: { score: 0.7, reason: 'Lists points, not hours' },
   noCredit: { score: 0.4, reason: 'Says it carries no credit' },
   unclaimed: { score: 0.7, reason: 'Check the hours you claimed' },
+  academic: { score: 0.5, reason: 'Lists academic credit, not hours' },
   decimalPoint: { score: 0.75, reason: 'Check for a missed decimal point' },
 } satisfies Record<string, Evidence>;
 
@@ -35,10 +36,15 @@ const CREDIT = String.raw`(?:(?:ce|cme|cle|cpe|continuing \w+(?: education)?) )?
 const NO_CREDIT_STATEMENT = compileTerms`
   non-?credit, not for credit, no ${CREDIT} (?:is|are|was|were|will|has|have|awarded),
   (?:does|do|did) not (?:\w+ ){0,2}?(?:confer|carry|award|grant|provide|offer|qualify for|constitute) (?:any )?${CREDIT},
-  not (?:been )?(?:accredited|approved|eligible|valid|designated) for, carries no, unaccredited, credit (?:is )?pending`;
+  not (?:been )?(?:accredited|approved|eligible|valid|designated) for, carries no, unaccredited,
+  (?:outside(?: of)? |non-?)accredited, promotional (?:program|activity|event|presentation), credit (?:is )?pending`;
 const CLAIM_PROMPT = compileTerms`
   claim(?:ed|ing)?(?! code), commensurate, (?:credits?|hours) (?:\w+ ){0,2}(?:attended|earned|received)(?=:),
   actual(?:ly)? (?:\w+ ){0,2}(?:attended|earned|spent|participation|attendance), (?<!no )partial (?:credit|attendance)(?! (?:is|will) not)`;
+/** The printed hours hold only for the holder who ticks every day or session. */
+const ATTENDANCE_CHOICE = compileTerms`
+  (?:mark|check|circle|tick|initial) (?:\w+ ){0,2}(?:days?|sessions?), (?:single|one)-day (?:attendees?|attendance)`;
+const ACADEMIC_UNIT = compileTerms`semester, quarter (?:credit|hour|unit)s?, (?:under)?graduate`;
 /** An event that offers more lasts several days, and few attend all of its sessions. */
 const MAX_ONE_DAY_HOURS = 8;
 const SELF_DECLARATION = compileTerms`[i1] (?:\w+ ){0,4}?(?:claim|claiming|attended|earned), (?:credits?|hours)\W{0,4}claimed`;
@@ -63,7 +69,9 @@ export interface HoursResult {
 }
 
 function findDoubts(page: Page, total: Credit, credits: Credit[]): Evidence[] {
-  const { isOcr } = getLineAt(page, total.start);
+  const { isOcr, text: lineText } = getLineAt(page, total.start);
+  // "Credit hours: 3 (graduate semester)" qualifies its unit only after the amount.
+  const isAcademic = ACADEMIC_UNIT.test(lineText);
   const isRepeated = credits.some(
     ({ start, hours }) => start !== total.start && hours === total.hours,
   );
@@ -78,6 +86,7 @@ function findDoubts(page: Page, total: Credit, credits: Credit[]): Evidence[] {
   const isHandwritten = isOcr && !isRepeated && SELF_DECLARATION.test(page.text);
   const mayBeCeiling =
     (total.role === 'offered' && total.hours > MAX_ONE_DAY_HOURS) ||
+    ATTENDANCE_CHOICE.test(page.text) ||
     (!isAward(total) && CLAIM_PROMPT.test(page.text));
   const mayLackPoint =
     isOcr &&
@@ -86,6 +95,7 @@ function findDoubts(page: Page, total: Credit, credits: Credit[]): Evidence[] {
     POSSIBLE_DECIMAL.test(getSpanText(page, total));
   return [
     ...includeIf(total.isRange, DOUBTS.range),
+    ...includeIf(isAcademic, DOUBTS.academic),
     ...includeIf(total.unit === 'point', DOUBTS.assumedPoint),
     ...includeIf(total.unit === 'ceu', DOUBTS.assumedCeu),
     ...includeIf(hasUnexplainedPart, COMPETING_TOTALS),
@@ -121,7 +131,7 @@ export function extractHours(page: Page, mentions: CreditMention[]): HoursResult
   if (!total) {
     const isAcademic = mentions.some(({ unit }) => unit === 'academic');
     return {
-      field: createMissingField(isAcademic ? 'Lists academic credit, not hours' : 'No hours found'),
+      field: createMissingField(isAcademic ? DOUBTS.academic.reason : 'No hours found'),
     };
   }
   if (total.unit === 'ceu' && total.quantity >= 1 && isActivityHoursInRange(10 * total.quantity)) {

@@ -129,6 +129,12 @@ describe('a provider that needs review', () => {
     ['# Larkly', '', 'Larkly', 'Named only in a logo'],
     ['# Alder Institute\tBirch College', '', 'Alder Institute', 'Names several organizations'],
     ['', 'Presented by: Dana Whit', 'Dana Whit', 'This may be the speaker, not the provider'],
+    [
+      '',
+      'Provider: Dana Whit\nDana Whit, Agent',
+      'Dana Whit',
+      'This may be the speaker, not the provider',
+    ],
     ['', 'Birch Memorial Hospital', 'Birch Memorial Hospital', 'This may be a venue or employer'],
     ['AOTA Approved\n+Provider', '', null, 'No provider found'],
     [

@@ -120,10 +120,11 @@ function getLabelEvidence(page: AnalyzedPage, mention: ProviderMention, isOrgani
     return HOST_LABEL.test(label) ? PROVIDER_EVIDENCE.providedBy : PROVIDER_EVIDENCE.label;
   }
   const isPersonName = hasPersonNameShape(mention.name);
+  const isSignature = page.lines.some(({ text }) => text.startsWith(`${mention.name}, `));
   if (
     position === 'above' ||
     SPEAKER_LABEL.test(label) ||
-    (isPersonName && CLINICIAN_AS_PROVIDER.test(page.text))
+    (isPersonName && (isSignature || CLINICIAN_AS_PROVIDER.test(page.text)))
   ) {
     return PROVIDER_EVIDENCE.possiblePerson;
   }
