@@ -9,8 +9,7 @@ import { GENERAL_CATEGORY } from '@/entities/category/model';
 import type { StagedFields } from '@/entities/staged/lib/fields';
 import { reportSaveError } from '@/features/paywall/lib/openPaywall';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
-import { Button } from '@/shared/ui/Button';
-import { playSaveHaptic } from '@/shared/ui/playSaveHaptic';
+import { type NavigateAway, SaveButton } from '@/shared/ui/SaveButton';
 import type { StackHeaderProps } from '@/shared/ui/screens/StackHeader';
 import { StackScreen } from '@/shared/ui/screens/StackScreen';
 import { useUnsavedChangesGuard } from '@/shared/ui/screens/useUnsavedChangesGuard';
@@ -47,10 +46,8 @@ interface ActivityFormProps extends StackHeaderProps {
   attachment?: ReactNode;
   hasUnsavedAttachment?: boolean;
   saveLabel?: string;
-  /** Stores the draft and returns the activity's id. After a throw the form keeps the draft. */
-  onSave: (draft: ActivityDraft) => Promise<string> | string;
-  /** Navigates away. The unsaved-changes guard is off by then. */
-  onSaved: (activityId: string) => void;
+  /** Stores the draft. After a throw the form keeps it. */
+  onSave: (draft: ActivityDraft) => NavigateAway | Promise<NavigateAway>;
   /** Replaces the back button with "Discard", which bypasses the unsaved-changes guard. */
   onDiscard?: () => void;
 }
@@ -72,12 +69,11 @@ export function ActivityForm({
   notices,
   onDiscard,
   onSave,
-  onSaved,
   saveLabel = 'Save activity',
   stagedFields = null,
   ...headerProps
 }: ActivityFormProps) {
-  // Stays true after a save, because the screen accepts presses during its exit transition.
+  // Stays true after a save, so that the closing form does not react to the activity that it stored.
   const [isSaveStarted, setIsSaveStarted] = useState(false);
   const { control, handleSubmit, isDirty, linkOptions, values } = useActivityForm(
     { ...(stagedFields && getStagedValues(stagedFields)), ...initialValues },
@@ -102,10 +98,9 @@ export function ActivityForm({
     // An earlier deletion's Undo would exceed the free limit after this save.
     dismissToast();
     try {
-      const savedId = await onSave({ ...activity, certificateId });
-      playSaveHaptic();
+      const navigateAway = await onSave({ ...activity, certificateId });
       allowLeaving();
-      onSaved(savedId);
+      return navigateAway;
     } catch (error) {
       setIsSaveStarted(false);
       reportSaveError(error);
@@ -131,13 +126,7 @@ export function ActivityForm({
           <PinnedCertificate certificateId={certificateId} highlight={review.highlight} />
         )
       }
-      footer={
-        <Button
-          label={saveLabel}
-          isBusy={isSaveStarted}
-          onPress={handleSubmit(saveActivity, reportDateError)}
-        />
-      }
+      footer={<SaveButton label={saveLabel} onSave={handleSubmit(saveActivity, reportDateError)} />}
     >
       {notices}
       {!isSaveStarted && (

@@ -24,9 +24,8 @@ export function EditActivityScreen() {
       initialValues={activity}
       onSave={(draft) => {
         store.write((transaction) => updateActivity(transaction, activity.id, draft));
-        return activity.id;
+        return navigateBack;
       }}
-      onSaved={navigateBack}
     />
   );
 }

@@ -60,8 +60,10 @@ export function NewActivityScreen() {
           </View>
         )
       }
-      onSave={(draft) => saveNewActivity(runtime, draft, attachment)}
-      onSaved={(id) => router.replace({ pathname: '/activities/[id]', params: { id } })}
+      onSave={async (draft) => {
+        const id = await saveNewActivity(runtime, draft, attachment);
+        return () => router.replace({ pathname: '/activities/[id]', params: { id } });
+      }}
     />
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { openActivity } from '@/entities/activity/lib/openActivity';
+import type { ActivityDraft } from '@/entities/activity/model';
 import type { Staged } from '@/entities/staged/model';
 import { ActivityForm } from '@/features/activities/ui/ActivityForm';
 import { findActivityWithCertificate } from '@/features/capture/lib/duplicates';
@@ -51,8 +52,7 @@ export function ReviewEditor({ reviewedCount, staged }: ReviewEditorProps) {
       openItem(nextItemId);
     }
   };
-  const continueAfterSave = (activityId: string) => {
-    const itemId = hasNextCourse ? stageNextCourse(runtime, staged) : nextItemId;
+  const continueAfterSave = (activityId: string, itemId: null | string) => {
     if (itemId === null) {
       router.replace({ pathname: '/activities/[id]', params: { id: activityId } });
     } else {
@@ -62,6 +62,11 @@ export function ReviewEditor({ reviewedCount, staged }: ReviewEditorProps) {
         action: { label: 'View', onPress: () => openActivity(activityId) },
       });
     }
+  };
+  const saveDraft = (draft: ActivityDraft) => {
+    const activityId = saveReviewedItem(runtime, staged.id, draft);
+    const itemId = hasNextCourse ? stageNextCourse(runtime, staged) : nextItemId;
+    return () => continueAfterSave(activityId, itemId);
   };
   const position = positionText !== null && (
     <Text variant="caption" tone="secondary" maxFontSizeMultiplier={MAX_POSITION_FONT_SCALE}>
@@ -111,8 +116,7 @@ export function ReviewEditor({ reviewedCount, staged }: ReviewEditorProps) {
       stagedFields={staged.fields}
       certificateId={certificateId}
       saveLabel={hasNextCourse ? 'Save and add another' : undefined}
-      onSave={(draft) => saveReviewedItem(runtime, staged.id, draft)}
-      onSaved={continueAfterSave}
+      onSave={saveDraft}
       onDiscard={discardItem}
     />
   );

@@ -1,11 +1,10 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { type DefaultValues, FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { reportSaveError } from '@/features/paywall/lib/openPaywall';
 import { createFormResolver } from '@/shared/lib/createFormResolver';
-import { Button } from '@/shared/ui/Button';
-import { playSaveHaptic } from '@/shared/ui/playSaveHaptic';
+import { type NavigateAway, SaveButton } from '@/shared/ui/SaveButton';
 import { StackScreen } from '@/shared/ui/screens/StackScreen';
 import { useUnsavedChangesGuard } from '@/shared/ui/screens/useUnsavedChangesGuard';
 import { dismissToast, showToast } from '@/shared/ui/toast/toastStore';
@@ -15,8 +14,8 @@ import type { CycleFormValues } from '../../lib/formValues';
 export interface SaveProps<Output> {
   title: string;
   submitLabel: string;
-  /** Commits the values, and returns the function that navigates away. Errors are reported. */
-  onSave: (output: Output) => () => void;
+  /** Commits the values. Errors are reported. */
+  onSave: (output: Output) => NavigateAway;
 }
 
 interface FormScreenProps<Values, Output> extends SaveProps<Output> {
@@ -43,8 +42,6 @@ export function FormScreen<Values extends CycleFormValues, Output>({
   const { isSubmitted } = useFormState({ control });
   const valuesJson = useWatch({ control, compute: (values: Values) => JSON.stringify(values) });
   const { allowLeaving } = useUnsavedChangesGuard(valuesJson !== JSON.stringify(defaultValues));
-  // The button stays pressable during the exit transition.
-  const isSavedRef = useRef(false);
 
   // react-hook-form revalidates only the edited field, but an edit can resolve another field's error.
   useEffect(() => {
@@ -54,16 +51,11 @@ export function FormScreen<Values extends CycleFormValues, Output>({
   }, [isSubmitted, trigger, valuesJson]);
 
   const saveOutput = (output: Output) => {
-    if (isSavedRef.current) {
-      return;
-    }
     try {
       dismissToast();
       const navigateAway = onSave(output);
-      isSavedRef.current = true;
-      playSaveHaptic();
       allowLeaving();
-      navigateAway();
+      return navigateAway;
     } catch (error) {
       reportSaveError(error);
     }
@@ -73,7 +65,7 @@ export function FormScreen<Values extends CycleFormValues, Output>({
     handleSubmit(saveOutput, () => showToast({ message: 'Check the fields marked in red.' }))();
 
   return (
-    <StackScreen title={title} footer={<Button label={submitLabel} onPress={submitForm} />}>
+    <StackScreen title={title} footer={<SaveButton label={submitLabel} onSave={submitForm} />}>
       <FormProvider {...form}>{children}</FormProvider>
     </StackScreen>
   );
