@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Revisions } from '../database/dataStore';
@@ -11,6 +11,8 @@ type Query<Result> = (database: Database) => Result;
 export interface QueryOptions {
   /** Keeps the last result, for a screen that has saved and is about to close. */
   isPaused?: boolean;
+  /** After a commit, keeps the last result for one render and runs the query in a background render. */
+  isDeferred?: boolean;
 }
 
 // React Compiler memoizes a call by its arguments, so the revision must be one of them.
@@ -21,7 +23,7 @@ const runQuery = <Result>(query: Query<Result>, database: Database, _revision: n
 export function useRevisionQuery<Result>(
   query: Query<Result>,
   revisionName: keyof Revisions,
-  { isPaused = false }: QueryOptions = {},
+  { isDeferred = false, isPaused = false }: QueryOptions = {},
 ): Result {
   const { store } = useRuntime();
   const isLive = useIsFocused() && !isPaused;
@@ -32,7 +34,8 @@ export function useRevisionQuery<Result>(
   if (liveRevision !== revision) {
     setRevision(liveRevision);
   }
-  return runQuery(query, store.database, liveRevision);
+  const deferredRevision = useDeferredValue(isDeferred ? liveRevision : null);
+  return runQuery(query, store.database, deferredRevision ?? liveRevision);
 }
 
 /** Runs `query` again after every commit. */
@@ -41,6 +44,6 @@ export function useDatabaseQuery<Result>(query: Query<Result>): Result {
 }
 
 /** For a `query` that reads no staged row and no entitlement: import progress does not rerun it. */
-export function useRecordQuery<Result>(query: Query<Result>): Result {
-  return useRevisionQuery(query, 'recordRevision');
+export function useRecordQuery<Result>(query: Query<Result>, options?: QueryOptions): Result {
+  return useRevisionQuery(query, 'recordRevision', options);
 }

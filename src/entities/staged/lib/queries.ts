@@ -26,3 +26,5 @@ export function countStagedItems(database: Database, condition: SQL | undefined)
 export function countReviewItems(database: Database): number {
   return countStagedItems(database, isAwaitingReview);
 }
+
+export const hasParsingItems = (database: Database) => countStagedItems(database, isParsing) > 0;

@@ -6,8 +6,10 @@ import { StyleSheet } from 'react-native-unistyles';
 import { getHeadline } from '@/entities/progress/lib/headline';
 import { getActiveProgressList, getUniqueHours } from '@/entities/progress/lib/progress';
 import { useCredentialTotals } from '@/entities/progress/lib/useCredentialTotals';
+import { hasParsingItems } from '@/entities/staged/lib/queries';
 import { ImportProgressToast } from '@/features/capture/ui/ImportProgressToast';
 import { SyncChip } from '@/features/sync/ui/SyncChip';
+import { useDatabaseQuery } from '@/shared/runtime/useDatabaseQuery';
 import { useToday } from '@/shared/runtime/useToday';
 import { FloatingButton } from '@/shared/ui/FloatingButton';
 import { IconButton } from '@/shared/ui/IconButton';
@@ -25,7 +27,10 @@ import { WelcomeState } from './WelcomeState';
 const ESTIMATED_ROW_HEIGHT = 98;
 
 export function DashboardScreen() {
-  const totalsList = useCredentialTotals();
+  const isImportRunning = useDatabaseQuery(hasParsingItems);
+  // An import files certificates while the user taps. Lagging by one render covers its last one too.
+  const isDeferred = useDeferredValue(isImportRunning);
+  const totalsList = useCredentialTotals({ isDeferred });
   const today = useToday();
   const progressList = getActiveProgressList(totalsList, today);
   // The headline and the total paint first; each ring then waits for its animation anyway.
