@@ -12,6 +12,13 @@ export function useCredentialTotals(options?: QueryOptions): CredentialTotals[] 
 }
 
 /** Reads only this credential's activities. Returns undefined for an unknown or deleted `id`. */
-export function useTotalsOfCredential(id: string): CredentialTotals | undefined {
-  return useRevisionQuery((database) => selectCredentialTotals(database, id), 'totalsRevision')[0];
+export function useTotalsOfCredential(
+  id: string,
+  options?: QueryOptions,
+): CredentialTotals | undefined {
+  return useRevisionQuery(
+    (database) => selectCredentialTotals(database, id),
+    'totalsRevision',
+    options,
+  )[0];
 }

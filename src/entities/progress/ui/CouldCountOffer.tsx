@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -16,13 +16,17 @@ import { useTotalsOfCredential } from '../lib/useCredentialTotals';
 import { CouldCountSheet } from './CouldCountSheet';
 
 /** Renders nothing without candidates, and one muted line when they would reduce no deficit. */
-export function CouldCountOffer({ activityIds, credential, cycle }: CandidateFilter) {
+export function CouldCountOffer(props: CandidateFilter) {
+  // The summary scans every activity, so after a change it follows the rest of the screen.
+  const { activityIds, credential, cycle } = useDeferredValue(props);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const shortCycles = (useTotalsOfCredential(credential.id)?.cycleTotals ?? [])
+  const credentialTotals = useTotalsOfCredential(credential.id, { isDeferred: true });
+  const shortCycles = (credentialTotals?.cycleTotals ?? [])
     .filter((totals) => totals.deficitHours > 0)
     .map((totals) => totals.cycle);
-  const summary = useRecordQuery((database) =>
-    selectCandidateSummary(database, { activityIds, credential, cycle }, shortCycles),
+  const summary = useRecordQuery(
+    (database) => selectCandidateSummary(database, { activityIds, credential, cycle }, shortCycles),
+    { isDeferred: true },
   );
 
   if (summary === null) {
