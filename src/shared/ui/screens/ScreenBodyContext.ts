@@ -1,4 +1,4 @@
-import { createContext, useState } from 'react';
+import { createContext, useDeferredValue, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 const SCROLLED_OFFSET = 12;
@@ -20,8 +20,10 @@ export const ScreenBodyContext = createContext<ScreenBodyLayout>({
 
 export function useIsScrolled(): [isScrolled: boolean, onScroll: ScrollHandler] {
   const [isScrolled, setIsScrolled] = useState(false);
+  // The header's render then does not lengthen the frame in which a list recycles its rows.
+  const wasScrolled = useDeferredValue(isScrolled);
   return [
-    isScrolled,
+    wasScrolled,
     (event) => setIsScrolled(event.nativeEvent.contentOffset.y > SCROLLED_OFFSET),
   ];
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { StyleSheet } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 interface ScreenFrameProps {
   header: ReactNode;
@@ -10,14 +11,23 @@ interface ScreenFrameProps {
   children: ReactNode;
 }
 
+function HeaderSeparator({ isVisible }: { isVisible: boolean }) {
+  const { colors } = useUnistyles().theme;
+  const opacityStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isVisible ? 1 : 0, { duration: 180 }),
+  }));
+  return <Animated.View style={[{ height: 1, backgroundColor: colors.separator }, opacityStyle]} />;
+}
+
 export function ScreenFrame({ children, header, isScrolled, toolbar }: ScreenFrameProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.screen}>
       {/* iOS native tabs inset a scroll view only if it is the first descendant, so this comes first. */}
-      <View collapsable={false} style={styles.top(insets.top, isScrolled)}>
+      <View collapsable={false} style={styles.top(insets.top)}>
         {header}
         {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+        <HeaderSeparator isVisible={isScrolled} />
       </View>
       {children}
     </View>
@@ -26,11 +36,7 @@ export function ScreenFrame({ children, header, isScrolled, toolbar }: ScreenFra
 
 const styles = StyleSheet.create((theme) => ({
   screen: { flex: 1, backgroundColor: theme.colors.background },
-  top: (topInset: number, isScrolled: boolean) => ({
-    paddingTop: topInset,
-    borderBottomWidth: 1,
-    borderBottomColor: isScrolled ? theme.colors.separator : theme.colors.background,
-  }),
+  top: (topInset: number) => ({ paddingTop: topInset }),
   toolbar: {
     gap: theme.spacing.xs,
     paddingHorizontal: theme.spacing.lg,

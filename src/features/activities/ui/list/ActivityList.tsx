@@ -41,11 +41,11 @@ function ListedActivity({ item }: { item: ActivityItem }) {
   );
 }
 
-function renderItem({ index, item }: { index: number; item: ListItem }) {
+function renderItem({ item }: { item: ListItem }) {
   return item.type === 'activity' ? (
     <ListedActivity item={item} />
   ) : (
-    <View style={index > 0 && styles.laterMonth}>
+    <View style={styles.month}>
       <SectionHeader title={formatMonthYear(item.key)} trailingText={formatHours(item.hours)} />
     </View>
   );
@@ -64,6 +64,8 @@ export function ActivityList({ items, onEndReached }: ActivityListProps) {
       getItemType={(item) => item.type}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       recycleItems
+      // A header and a rounded last row stay mounted, so scrolling adds and removes no style.
+      alwaysRender={{ top: 1, bottom: 1 }}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       renderItem={renderItem}
@@ -71,4 +73,4 @@ export function ActivityList({ items, onEndReached }: ActivityListProps) {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({ laterMonth: { paddingTop: theme.spacing.md } }));
+const styles = StyleSheet.create((theme) => ({ month: { paddingTop: theme.spacing.sm } }));
