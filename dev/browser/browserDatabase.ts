@@ -57,10 +57,8 @@ export async function openBrowserDatabase(): Promise<{
 
   // Transactions are synchronous, so neither the timer nor the event fires inside one.
   function scheduleSnapshot() {
-    snapshotTimer ??= setTimeout(() => {
-      snapshotTimer = undefined;
-      void saveSnapshot();
-    }, SNAPSHOT_DELAY_MS);
+    clearTimeout(snapshotTimer);
+    snapshotTimer = setTimeout(() => void saveSnapshot(), SNAPSHOT_DELAY_MS);
   }
   window.addEventListener('pagehide', () =>
     localStorage.setItem(JOURNAL_KEY, JSON.stringify(journal)),

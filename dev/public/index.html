@@ -44,25 +44,24 @@
           contain: strict;
         }
       }
-      /* Gives react-native-web's switch (a track, a thumb and an input) the shape of the phone's. */
-      /* Matched by inline styles: a `div` selector would restyle every row of a list as it scrolls. */
+      /* Gives react-native-web's switch, its track and its thumb the shape of the phone's. */
+      /* A descendant selector would restyle every row of a list whenever its height changes. */
       [style='height: 20px; width: 40px;'] {
         width: 48px !important;
         height: 28px !important;
-
-        > [style]:nth-child(1) {
-          height: 100% !important;
-          border-radius: 14px !important;
-        }
-        > [style]:nth-child(2) {
-          width: 24px !important;
-          height: 24px !important;
-          margin: 2px !important;
-          background-color: #fff !important;
-        }
-        &:has(> input:checked) > [style]:nth-child(2) {
-          margin-left: -26px !important;
-        }
+      }
+      [style^='background-color'][style$='border-radius: 10px;'] {
+        height: 100% !important;
+        border-radius: 14px !important;
+      }
+      [style*='height: 20px; margin-left:'] {
+        width: 24px !important;
+        height: 24px !important;
+        margin: 2px !important;
+        background-color: #fff !important;
+      }
+      [style*='height: 20px; margin-left: -20px;'] {
+        margin-left: -26px !important;
       }
       /* A covered screen keeps its layout, as on a phone. At zero height, a list mounts every row. */
       [aria-hidden='true'][style*='display: none'] {
@@ -73,6 +72,16 @@
         :root[data-large-text] & {
           content-visibility: visible;
           visibility: hidden;
+        }
+      }
+      /* A phone detaches a hidden tab, so here it is neither restyled nor painted. */
+      /* The delay lets a tab that mounts hidden measure its list first. */
+      :root:not([data-large-text]) [aria-hidden='true'][style^='background-color'] {
+        animation: skip-contents 0s 1s forwards;
+      }
+      @keyframes skip-contents {
+        to {
+          content-visibility: hidden;
         }
       }
       [data-scaled-text] {
