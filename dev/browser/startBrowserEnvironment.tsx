@@ -13,6 +13,7 @@ import { ConfirmationHost } from './controls/ConfirmationHost';
 import { EagerTabNavigator } from './controls/TabNavigator';
 import { type BrowserServices, createBrowserServices } from './createBrowserServices';
 import { ignoreListPropWarnings } from './ignoreListPropWarnings';
+import { nameBusyDialogs } from './nameBusyDialogs';
 import { simulateTextSize } from './simulateTextSize';
 
 function configureFakes(services: BrowserServices, options: LaunchOptions) {
@@ -39,6 +40,7 @@ function configureFakes(services: BrowserServices, options: LaunchOptions) {
 
 export async function startBrowserEnvironment(): Promise<DevEnvironment> {
   ignoreListPropWarnings();
+  nameBusyDialogs();
   const options = urlLaunchOptions;
   if (options.scenario !== undefined) {
     localStorage.clear();

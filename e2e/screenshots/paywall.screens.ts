@@ -24,8 +24,7 @@ test('a slow store', async ({ page }) => {
   await reloadApp(page);
   await captureScreen(page, 'paywall-loading');
   await getButton(page, 'Restore purchases').click();
-  // The overlay library cannot name its modal. Only the browser makes that a dialog; its content has a name.
-  await captureScreen(page, 'paywall-restoring', ['aria-dialog-name']);
+  await captureScreen(page, 'paywall-restoring');
 });
 
 test('a subscriber', async ({ page }) => {

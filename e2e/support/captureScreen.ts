@@ -23,11 +23,8 @@ function findScrollContainer(): Element | null {
   return [...document.querySelectorAll('div')].filter(isScrollable).find(isTopmost) ?? null;
 }
 
-async function checkAccessibility(page: Page, name: string, disabledRules: string[]) {
-  const { violations } = await new AxeBuilder({ page })
-    .exclude(DEV_MENU_HANDLE_SELECTOR)
-    .disableRules(disabledRules)
-    .analyze();
+async function checkAccessibility(page: Page, name: string) {
+  const { violations } = await new AxeBuilder({ page }).exclude(DEV_MENU_HANDLE_SELECTOR).analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
@@ -38,7 +35,7 @@ async function checkAccessibility(page: Page, name: string, disabledRules: strin
  * Writes screenshots/PROJECT/`name`.png, then `name`-2.png and so on while the content scrolls.
  * Fails the test on a serious or critical axe finding.
  */
-export async function captureScreen(page: Page, name: string, disabledAxeRules: string[] = []) {
+export async function captureScreen(page: Page, name: string) {
   const saveImage = (fileName: string) =>
     page.screenshot({
       path: path.join(PROJECT_DIRECTORY, 'screenshots', test.info().project.name, fileName),
@@ -58,7 +55,7 @@ export async function captureScreen(page: Page, name: string, disabledAxeRules: 
 
   await resetScroll();
   await saveImage(`${name}.png`);
-  await checkAccessibility(page, name, disabledAxeRules);
+  await checkAccessibility(page, name);
   for (let index = 1; index < MAX_IMAGE_COUNT && (await scrollDown()); index += 1) {
     await page.waitForTimeout(LIST_RENDER_DURATION_MS);
     await saveImage(`${name}-${index + 1}.png`);
