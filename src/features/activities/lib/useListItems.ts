@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 
 import { useRecordQuery } from '@/shared/runtime/useDatabaseQuery';
 
@@ -25,7 +25,7 @@ export function useListItems({ category, credential, dates, isActive, query }: A
   return {
     items: createListItems(results),
     loadOlderItems: canHaveOlderItems
-      ? () => setMinRowCount(results.length + PAGE_SIZE)
+      ? () => startTransition(() => setMinRowCount(results.length + PAGE_SIZE))
       : undefined,
   };
 }
