@@ -20,10 +20,17 @@ interface ActivityRowProps {
   subtitle?: string;
   /** For a row under a header that names the year. */
   omitsYear?: boolean;
+  minHeight?: number;
 }
 
 /** Opens Activity Detail when pressed. */
-export function ActivityRow({ activity, hours, omitsYear = false, subtitle }: ActivityRowProps) {
+export function ActivityRow({
+  activity,
+  hours,
+  minHeight,
+  omitsYear = false,
+  subtitle,
+}: ActivityRowProps) {
   const today = useToday();
   const isLargeText = useIsLargeText();
   const { certificateId, completedOn, id, provider, title } = activity;
@@ -46,6 +53,7 @@ export function ActivityRow({ activity, hours, omitsYear = false, subtitle }: Ac
           )}
         </View>
       }
+      minHeight={minHeight}
       accessory={null}
       onPress={() => openActivity(id)}
     >

@@ -27,8 +27,8 @@ interface ActionListItemProps {
 export function ActionListItem({ children, isFirst, isLast }: ActionListItemProps) {
   return (
     <View style={styles.surface(isFirst, isLast)}>
-      {!isFirst && <View style={styles.separator} />}
       {children}
+      {!isFirst && <View style={[styles.separator, styles.overlaid]} />}
     </View>
   );
 }
@@ -47,4 +47,6 @@ const styles = StyleSheet.create((theme) => ({
     marginHorizontal: theme.spacing.lg,
     backgroundColor: theme.colors.separator,
   },
+  // Keeps an item's height independent of its index.
+  overlaid: { position: 'absolute', top: 0, right: 0, left: 0 },
 }));

@@ -10,6 +10,7 @@ export interface ListRowProps extends RowContentProps {
   /** A chevron by default on a pressable, non-destructive row; `null` shows none. */
   accessory?: IconName | null;
   isDisabled?: boolean;
+  minHeight?: number;
   /** Replaces the row's text as the name of a pressable row. */
   accessibilityLabel?: string;
 }
@@ -18,6 +19,7 @@ export function ListRow({
   accessibilityLabel,
   accessory,
   isDisabled,
+  minHeight,
   onPress,
   ...contentProps
 }: ListRowProps) {
@@ -29,6 +31,7 @@ export function ListRow({
     <RowFrame
       onPress={onPress && handlePress}
       isDisabled={isDisabled}
+      minHeight={minHeight}
       accessibilityLabel={accessibilityLabel}
     >
       <RowContent {...contentProps} />

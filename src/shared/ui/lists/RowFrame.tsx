@@ -10,6 +10,7 @@ interface RowFrameProps {
   role?: 'button' | 'checkbox' | 'radio';
   isChecked?: boolean;
   isDisabled?: boolean;
+  minHeight?: number;
   accessibilityLabel?: string;
 }
 
@@ -19,11 +20,12 @@ export function RowFrame({
   children,
   isChecked,
   isDisabled = false,
+  minHeight = 56,
   onPress,
   role = 'button',
 }: RowFrameProps) {
   if (!onPress) {
-    return <View style={styles.row}>{children}</View>;
+    return <View style={styles.row(minHeight)}>{children}</View>;
   }
   return (
     <Pressable
@@ -33,7 +35,7 @@ export function RowFrame({
       disabled={isDisabled}
       onPress={() => onPress()}
       style={({ pressed }) => [
-        styles.row,
+        styles.row(minHeight),
         pressed && styles.pressed,
         isDisabled && styles.disabled,
       ]}
@@ -44,14 +46,14 @@ export function RowFrame({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: {
+  row: (minHeight: number) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.spacing.md,
-    minHeight: 56,
+    minHeight,
     paddingHorizontal: theme.spacing.lg,
     paddingVertical: theme.spacing.md,
-  },
+  }),
   pressed: { backgroundColor: theme.colors.inset },
   disabled: { opacity: DISABLED_OPACITY },
 }));

@@ -13,10 +13,15 @@ import { useRuntime } from '@/shared/runtime/RuntimeContext';
 import { ActionListItem } from '@/shared/ui/lists/ActionList';
 import { ScreenList } from '@/shared/ui/screens/ScreenList';
 import { SectionHeader } from '@/shared/ui/Section';
+import { useFontScale } from '@/shared/ui/useFontScale';
 
 import type { ActivityItem, ListItem } from '../../lib/listItems';
 
-const ESTIMATED_ROW_HEIGHT = 76;
+/** Fits two lines of title and one of caption at the default text size. */
+const ROW_HEIGHT = 90;
+
+/** Spares the list a measurement and a second render for each row that it recycles. */
+const getFixedItemSize = (item: ListItem) => (item.type === 'activity' ? ROW_HEIGHT : undefined);
 
 const getRowStatement = memoizeByRuntime(({ store }) =>
   store.database
@@ -36,7 +41,9 @@ function ListedActivity({ item }: { item: ActivityItem }) {
   const activity = selectListedActivity(useRuntime(), item);
   return (
     <ActionListItem isFirst={item.isFirst} isLast={item.isLast}>
-      {activity && <ActivityRow activity={activity} hours={item.hours} omitsYear />}
+      {activity && (
+        <ActivityRow activity={activity} hours={item.hours} minHeight={ROW_HEIGHT} omitsYear />
+      )}
     </ActionListItem>
   );
 }
@@ -57,12 +64,14 @@ interface ActivityListProps {
 }
 
 export function ActivityList({ items, onEndReached }: ActivityListProps) {
+  const fontScale = useFontScale();
   return (
     <ScreenList
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      estimatedItemSize={ROW_HEIGHT}
+      getFixedItemSize={fontScale <= 1 ? getFixedItemSize : undefined}
       recycleItems
       // A header and a rounded last row stay mounted, so scrolling adds and removes no style.
       alwaysRender={{ top: 1, bottom: 1 }}
