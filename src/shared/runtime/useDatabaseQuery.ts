@@ -19,12 +19,8 @@ export interface QueryOptions {
 const runQuery = <Result>(query: Query<Result>, database: Database, _revision: number) =>
   query(database);
 
-/** A screen without focus keeps its result, and catches up in the render that focuses it. */
-export function useRevisionQuery<Result>(
-  query: Query<Result>,
-  revisionName: keyof Revisions,
-  { isDeferred = false, isPaused = false }: QueryOptions = {},
-): Result {
+/** A screen without focus keeps its revision, and catches up in the render that focuses it. */
+export function useRevision(revisionName: keyof Revisions, isPaused = false): number {
   const { store } = useRuntime();
   const isLive = useIsFocused() && !isPaused;
   const [revision, setRevision] = useState(() => store.revisions.getState()[revisionName]);
@@ -34,8 +30,19 @@ export function useRevisionQuery<Result>(
   if (liveRevision !== revision) {
     setRevision(liveRevision);
   }
-  const deferredRevision = useDeferredValue(isDeferred ? liveRevision : null);
-  return runQuery(query, store.database, deferredRevision ?? liveRevision);
+  return liveRevision;
+}
+
+/** Runs `query` again when the result of `useRevision` changes. */
+export function useRevisionQuery<Result>(
+  query: Query<Result>,
+  revisionName: keyof Revisions,
+  { isDeferred = false, isPaused }: QueryOptions = {},
+): Result {
+  const { store } = useRuntime();
+  const revision = useRevision(revisionName, isPaused);
+  const deferredRevision = useDeferredValue(isDeferred ? revision : null);
+  return runQuery(query, store.database, deferredRevision ?? revision);
 }
 
 /** Runs `query` again after every commit. */

@@ -10,6 +10,7 @@ import { formatHours } from '@/shared/lib/hours';
 import type { Runtime } from '@/shared/runtime/createRuntime';
 import { memoizeByRuntime } from '@/shared/runtime/memoizeByRuntime';
 import { useRuntime } from '@/shared/runtime/RuntimeContext';
+import { useRevision } from '@/shared/runtime/useDatabaseQuery';
 import { ActionListItem } from '@/shared/ui/lists/ActionList';
 import { ScreenList } from '@/shared/ui/screens/ScreenList';
 import { SectionHeader } from '@/shared/ui/Section';
@@ -31,26 +32,38 @@ const getRowStatement = memoizeByRuntime(({ store }) =>
     .prepare(),
 );
 
-// Takes the item, not its id: each search creates new items, so React Compiler reads the row again.
-function selectListedActivity(runtime: Runtime, item: ActivityItem) {
-  return getRowStatement(runtime).get({ id: item.key });
+// React Compiler memoizes a call by its arguments, so the revision must be one of them.
+function selectListedActivity(runtime: Runtime, id: string, _revision: number) {
+  return getRowStatement(runtime).get({ id });
 }
 
-/** Only the rows on screen read their full record. */
-function ListedActivity({ item }: { item: ActivityItem }) {
-  const activity = selectListedActivity(useRuntime(), item);
+interface ListedActivityProps extends Pick<ActivityItem, 'hours' | 'isFirst' | 'isLast'> {
+  id: string;
+  revision: number;
+}
+
+/** Only the rows on screen read their full record, and not again when another page loads. */
+function ListedActivity({ hours, id, isFirst, isLast, revision }: ListedActivityProps) {
+  const runtime = useRuntime();
+  const activity = selectListedActivity(runtime, id, revision);
   return (
-    <ActionListItem isFirst={item.isFirst} isLast={item.isLast}>
+    <ActionListItem isFirst={isFirst} isLast={isLast}>
       {activity && (
-        <ActivityRow activity={activity} hours={item.hours} minHeight={ROW_HEIGHT} omitsYear />
+        <ActivityRow activity={activity} hours={hours} minHeight={ROW_HEIGHT} omitsYear />
       )}
     </ActionListItem>
   );
 }
 
-function renderItem({ item }: { item: ListItem }) {
+function renderItem(item: ListItem, revision: number) {
   return item.type === 'activity' ? (
-    <ListedActivity item={item} />
+    <ListedActivity
+      id={item.key}
+      hours={item.hours}
+      isFirst={item.isFirst}
+      isLast={item.isLast}
+      revision={revision}
+    />
   ) : (
     <View style={styles.month}>
       <SectionHeader title={formatMonthYear(item.key)} trailingText={formatHours(item.hours)} />
@@ -65,9 +78,11 @@ interface ActivityListProps {
 
 export function ActivityList({ items, onEndReached }: ActivityListProps) {
   const fontScale = useFontScale();
+  const revision = useRevision('recordRevision');
   return (
     <ScreenList
       data={items}
+      extraData={revision}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       estimatedItemSize={ROW_HEIGHT}
@@ -77,7 +92,7 @@ export function ActivityList({ items, onEndReached }: ActivityListProps) {
       alwaysRender={{ top: 1, bottom: 1 }}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
-      renderItem={renderItem}
+      renderItem={({ item }) => renderItem(item, revision)}
     />
   );
 }
