@@ -15,6 +15,7 @@ import {
   pickFiles,
   receiveSharedFile,
   reloadApp,
+  setDevOption,
   test,
 } from './support';
 import {
@@ -131,4 +132,19 @@ test('a replacement certificate is paged through and shared unchanged', async ({
   expect(await readFile(await download.path())).toEqual(
     await readFile('dev/certificates/acceptance/three-pages.pdf'),
   );
+});
+
+test('activity rows stay adjacent when the text size changes', async ({ page }) => {
+  await openApp(page, { route: '/activities', scenario: 'sample' });
+  const getRowGap = async () => {
+    const firstBox = await getButton(page, /Negative-Pressure/).boundingBox();
+    const secondBox = await getButton(page, /Insulin Titration/).boundingBox();
+    return Math.abs(Math.round(secondBox.y - firstBox.y - firstBox.height));
+  };
+
+  for (const textSize of ['130%', '200%', '100%']) {
+    await setDevOption(page, 'Text size', textSize);
+
+    await expect.poll(getRowGap).toBe(0);
+  }
 });
